@@ -1,0 +1,3 @@
+export * from './vocabulary.js';
+export * from './scent/index.js';
+export * from './shop/index.js';
