@@ -16,34 +16,21 @@ export function productLayers(product, notesById) {
   return recipeLayers({top, heart, base}, notesById);
 }
 
-// A note of both products appears once, where the larger part has it.
+// A note appears once, in the deepest layer that has it, so that bands keep
+// their places while the ratio moves.
 export function mixLayers(productA, productB, ratioA, notesById) {
-  const parts = [
-    {layers: productLayers(productA, notesById), percent: ratioA},
-    {layers: productLayers(productB, notesById), percent: 100 - ratioA},
-  ].sort((a, b) => b.percent - a.percent);
-  const percentById = new Map();
-  const layerById = new Map();
-  for (const {layers, percent} of parts) {
-    const counted = new Set();
-    for (const layer of LAYERS) {
-      for (const {id} of layers[layer]) {
-        if (!layerById.has(id)) {
-          layerById.set(id, layer);
-        }
-        if (!counted.has(id)) {
-          counted.add(id);
-          percentById.set(id, (percentById.get(id) ?? 0) + percent);
-        }
-      }
-    }
-  }
-  // Bands keep their places while the ratio slides, so A's notes come first.
-  const idsInOrder = layer =>
-    new Set([...productA[`${layer}Notes`], ...productB[`${layer}Notes`]]);
+  const a = productLayers(productA, notesById);
+  const b = productLayers(productB, notesById);
+  const has = (layers, note) =>
+    LAYERS.some(layer => layers[layer].includes(note));
+  const percentOf = note =>
+    (has(a, note) ? ratioA : 0) + (has(b, note) ? 100 - ratioA : 0);
+  const merged = mapLayers(layer => [...new Set([...a[layer], ...b[layer]])]);
+  const deepestLayer = note =>
+    LAYERS.filter(layer => merged[layer].includes(note)).at(-1);
   return mapLayers(layer =>
-    [...idsInOrder(layer)]
-      .filter(id => layerById.get(id) === layer)
-      .map(id => ({...notesById.get(id), share: percentById.get(id) / 100})),
+    merged[layer]
+      .filter(note => deepestLayer(note) === layer)
+      .map(note => ({...note, share: percentOf(note) / 100})),
   );
 }

@@ -3,7 +3,7 @@ import {productLayers} from './layers.js';
 import {LAYER_EMPHASIS, leadingNotes, noteStrength} from './prominence.js';
 
 const NOTES_SHARE_OF_SCORE = 0.5;
-const GOOD_MATCH_SCORE = 0.45;
+const GOOD_MATCH_SCORE = 0.48;
 const MAX_SHARED_NOTES = 2;
 // The least gap in an accord's share of the scent that is worth a mention.
 const NOTICEABLE_GAP = 0.1;
