@@ -1,1 +1,14 @@
-export {};
+export * from './accounts.js';
+export * from './catalogue.js';
+export {contactOf, emailSchema, phoneSchema} from './contact.js';
+export {nameSchema} from './fields.js';
+export * from './governorates.js';
+export * from './limits.js';
+export * from './orders.js';
+export * from './points.js';
+export * from './pricing.js';
+export * from './refusals.js';
+export * from './requests.js';
+export * from './settings.js';
+export * from './statuses.js';
+export {characterCount, cleanText, searchKey, westernDigits} from './text.js';
