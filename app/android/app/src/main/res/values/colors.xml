@@ -1,0 +1,3 @@
+<resources>
+    <color name="teal">#00726C</color>
+</resources>
