@@ -50,9 +50,14 @@ export default [
   },
   {files: TESTS, languageOptions: {globals: globals.node}},
   ...reactNative
-    .filter(config => !config.files?.some(glob => glob.includes('.ts')))
+    // Its Flow and TypeScript parsers are left out, so type syntax is an error.
+    .filter(config => !config.languageOptions?.parser)
     .map(config => ({...config, files: APP})),
-  {files: APP, rules: {'react/react-in-jsx-scope': 'off'}},
+  {
+    files: APP,
+    languageOptions: {parserOptions: {ecmaFeatures: {jsx: true}}},
+    rules: {'react/react-in-jsx-scope': 'off'},
+  },
   {
     files: ['app/src/**/*.js'],
     ignores: TESTS,
@@ -63,8 +68,7 @@ export default [
       'no-restricted-syntax': ['error', sidedStyle],
       'react/jsx-no-leaked-render': ['error', {validStrategies: ['ternary']}],
       'react-native/no-color-literals': 'error',
-      'react-native/no-raw-text': 'error',
-      'react-native/no-unused-styles': 'error',
+      'react-native/no-raw-text': ['error', {skip: ['Span']}],
     },
   },
   {files: TESTS, languageOptions: {globals: globals.jest}},

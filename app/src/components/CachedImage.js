@@ -1,0 +1,5 @@
+import FastImage from '@d11/react-native-fast-image';
+
+export function CachedImage({uri, style, onError}) {
+  return <FastImage source={{uri}} style={style} onError={onError} />;
+}

@@ -1,0 +1,55 @@
+import NativeSlider from '@react-native-community/slider';
+import {StyleSheet, View} from 'react-native';
+import {useLocale} from '../i18n/useLocale';
+import {colors, sizes} from '../theme';
+import {directionProps} from './Directed';
+
+const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+const MOST_NUDGES = 10;
+
+/**
+ * The wrapper speaks for the slider, since the library reads out only percentages.
+ * It is mirrored with `inverted` inside a left-to-right box, which works alike everywhere.
+ */
+export function Slider({label, valueText, value, min, max, step, onChange}) {
+  const {isRtl} = useLocale();
+  const nudge = sign => {
+    const distance = Math.max(step, (max - min) / MOST_NUDGES);
+    onChange(Math.min(max, Math.max(min, value + sign * distance)));
+  };
+  const arrowKeys = {ArrowRight: isRtl ? -1 : 1, ArrowLeft: isRtl ? 1 : -1};
+  return (
+    <View
+      accessible
+      focusable
+      role="slider"
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({nativeEvent}) =>
+        nudge(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      onKeyDown={({key}) => arrowKeys[key] && nudge(arrowKeys[key])}>
+      <View aria-hidden {...directionProps('ltr')}>
+        <NativeSlider
+          tapToSeek
+          inverted={isRtl}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          onValueChange={onChange}
+          minimumTrackTintColor={colors.teal}
+          maximumTrackTintColor={colors.tealTrack}
+          thumbTintColor={colors.teal}
+          style={styles.slider}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({slider: {height: sizes.target}});

@@ -1,0 +1,15 @@
+import {useCatalogueRead} from '../queries/catalogue';
+import {useAccountWatch} from './account/useAccountWatch';
+import {useFavouritesSync} from './favourites/useFavouritesSync';
+import {useOrderWatch} from './orders/useOrderWatch';
+import {useConnectionWatch} from './useConnectionWatch';
+
+/** What goes on whichever screen is open. */
+export function BackgroundWork() {
+  useConnectionWatch();
+  useCatalogueRead();
+  useAccountWatch();
+  useFavouritesSync();
+  useOrderWatch();
+  return null;
+}

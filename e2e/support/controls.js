@@ -1,0 +1,8 @@
+export const CONTROL_ROLES = [
+  'button',
+  'link',
+  'radio',
+  'checkbox',
+  'switch',
+  'tab',
+];
