@@ -14,13 +14,11 @@ export function Notice({text, tone = 'info', icon, children}) {
   return (
     <View style={[styles.notice, {backgroundColor: colors[look.fill]}]}>
       <Icon name={icon ?? look.icon} size={20} color={look.ink} />
-      <View style={styles.words}>
-        <Text
-          role={tone === 'error' ? 'alert' : undefined}
-          aria-live="polite"
-          color={tone === 'error' ? 'burgundy' : 'prose'}>
-          {text}
-        </Text>
+      <View
+        role={tone === 'error' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.words}>
+        <Text color={tone === 'error' ? 'burgundy' : 'prose'}>{text}</Text>
         {children}
       </View>
     </View>

@@ -17,6 +17,8 @@ export function Slider({label, valueText, value, min, max, step, onChange}) {
     const distance = Math.max(step, (max - min) / MOST_NUDGES);
     onChange(Math.min(max, Math.max(min, value + sign * distance)));
   };
+  // The phones' accessibility values are whole numbers.
+  const stepsTo = point => Math.round((point - min) / step);
   const arrowKeys = {ArrowRight: isRtl ? -1 : 1, ArrowLeft: isRtl ? 1 : -1};
   return (
     <View
@@ -24,9 +26,9 @@ export function Slider({label, valueText, value, min, max, step, onChange}) {
       focusable
       role="slider"
       aria-label={label}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={value}
+      aria-valuemin={0}
+      aria-valuemax={stepsTo(max)}
+      aria-valuenow={stepsTo(value)}
       aria-valuetext={valueText}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({nativeEvent}) =>

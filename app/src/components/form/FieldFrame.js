@@ -15,9 +15,9 @@ export function FieldFrame({label, optional, error, hint, style, children}) {
       ) : null}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" color="burgundy">
-          {error}
-        </Text>
+        <View role="alert" aria-live="polite">
+          <Text color="burgundy">{error}</Text>
+        </View>
       ) : null}
       {hint && !error ? (
         <Text variant="small" color="muted">
