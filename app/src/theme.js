@@ -55,6 +55,7 @@ export const fonts = {
 export const MIN_ARABIC_LEADING = 1.55;
 
 export const textVariants = {
+  hero: {size: 26, line: 31, weight: 'bold'},
   display: {size: 22, line: 28, weight: 'bold'},
   title: {size: 19, line: 25, weight: 'bold'},
   heading: {size: 16, line: 22, weight: 'bold'},

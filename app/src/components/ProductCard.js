@@ -10,9 +10,24 @@ import {Touchable} from './Touchable';
 
 const NOTES_NAMED = 3;
 
+function Tick({chosen}) {
+  return (
+    <View style={[styles.tickFrame, chosen && styles.chosenFrame]}>
+      <View style={[styles.tick, chosen && styles.chosenTick]}>
+        <Icon
+          name={chosen ? 'check' : 'plus'}
+          size={18}
+          color={chosen ? 'onDark' : 'ink'}
+        />
+      </View>
+    </View>
+  );
+}
+
 /**
  * `eyebrow`, `detail` and `price` replace the family, the leading notes and the lowest price.
  * `corner` is a control of its own over the photo. `onPress` is given the product.
+ * With `chosen` (true or false) the card is a checkbox, or a radio by `role`.
  */
 export const ProductCard = memo(function ProductCard({
   product,
@@ -22,11 +37,15 @@ export const ProductCard = memo(function ProductCard({
   detail,
   price,
   corner,
+  chosen,
+  role = chosen === undefined ? 'button' : 'checkbox',
   onPress,
   ...control
 }) {
   const {t, nameOf, money} = useLocale();
   const comma = t('common.list.comma');
+  const pricesEGP = product.sizes.map(size => size.priceEGP);
+  const lowestPrice = money(Math.min(...pricesEGP));
   const lines = {
     name: nameOf(product),
     eyebrow: eyebrow ?? t(`common.family.${product.family}`),
@@ -38,13 +57,15 @@ export const ProductCard = memo(function ProductCard({
     hours: t('common.aboutHours', {count: product.longevityHours}),
     price:
       price ??
-      t('common.fromPrice', {
-        price: money(Math.min(...product.sizes.map(size => size.priceEGP))),
-      }),
+      (pricesEGP.length > 1
+        ? t('common.fromPrice', {price: lowestPrice})
+        : lowestPrice),
   };
   return (
     <View style={{width}}>
       <Touchable
+        role={role}
+        aria-checked={chosen}
         label={Object.values(lines).filter(Boolean).join(comma)}
         onPress={() => onPress(product)}
         style={styles.card}
@@ -54,6 +75,7 @@ export const ProductCard = memo(function ProductCard({
             photoKey={product.photoKeys[0]}
             style={[styles.photo, {height: width}]}
           />
+          {chosen === undefined ? null : <Tick chosen={chosen} />}
           {product.ratingCount > 0 ? (
             <View style={styles.rating}>
               <Text variant="caption" weight="medium">
@@ -103,6 +125,17 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.page,
   },
+  tickFrame: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'flex-end',
+    padding: 5,
+    borderWidth: 2,
+    borderColor: colors.clear,
+    borderRadius: radii.control,
+  },
+  chosenFrame: {borderColor: colors.teal},
+  tick: {padding: 6, borderRadius: radii.round, backgroundColor: colors.page},
+  chosenTick: {backgroundColor: colors.teal},
   hours: {
     marginTop: 'auto',
     flexDirection: 'row',

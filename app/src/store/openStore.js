@@ -8,8 +8,10 @@ import {connectionSlice} from './connection';
 import {draftSlice} from './draft';
 import {favouritesSlice} from './favourites';
 import {keepReplies} from './keepReplies';
+import {orderWatchSlice} from './orderWatch';
 import {preferencesSlice} from './preferences';
 import {repliesSlice} from './replies';
+import {sampleBoxSlice} from './sampleBox';
 import {createWriter, readSaved, writeSaved} from './saved';
 
 const SAVED_SLICES = [
@@ -17,7 +19,9 @@ const SAVED_SLICES = [
   checkoutSlice,
   draftSlice,
   favouritesSlice,
+  orderWatchSlice,
   preferencesSlice,
+  sampleBoxSlice,
 ];
 
 // A full disk must not stop the shop: the value stays in memory and is written at its next change.

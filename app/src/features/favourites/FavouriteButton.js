@@ -3,7 +3,11 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {useLocale} from '../../i18n/useLocale';
-import {favouriteToggled, selectFavouriteIds} from '../../store/favourites';
+import {
+  favouriteAdded,
+  favouriteRemoved,
+  selectFavouriteIds,
+} from '../../store/favourites';
 import {colors, radii} from '../../theme';
 
 /** The heart on a white disc that sits over a photo; `small` suits a card. */
@@ -18,7 +22,11 @@ export function FavouriteButton({product, small, style}) {
       role="checkbox"
       aria-checked={saved}
       label={t('common.favourite', {name: nameOf(product)})}
-      onPress={() => dispatch(favouriteToggled(product.id))}
+      onPress={() =>
+        dispatch(
+          saved ? favouriteRemoved(product.id) : favouriteAdded(product.id),
+        )
+      }
       style={[styles.target, style]}>
       <View style={[styles.disc, small && styles.smallDisc]}>
         <Icon
