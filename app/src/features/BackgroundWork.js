@@ -1,5 +1,6 @@
 import {useCatalogueRead} from '../queries/catalogue';
 import {useAccountWatch} from './account/useAccountWatch';
+import {useOrderReplay} from './cart/useOrderReplay';
 import {useFavouritesSync} from './favourites/useFavouritesSync';
 import {useOrderWatch} from './orders/useOrderWatch';
 import {useConnectionWatch} from './useConnectionWatch';
@@ -10,6 +11,7 @@ export function BackgroundWork() {
   useCatalogueRead();
   useAccountWatch();
   useFavouritesSync();
+  useOrderReplay();
   useOrderWatch();
   return null;
 }

@@ -4,7 +4,7 @@ import {deviceLanguage} from '../services/systemLanguage';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: {language: null, orderNotices: true},
+  initialState: {language: null, orderNotices: true, askedForNotices: false},
   reducers: {
     preferencesChanged: (preferences, {payload}) => ({
       ...preferences,
@@ -18,3 +18,5 @@ export const {preferencesChanged} = preferencesSlice.actions;
 export const selectLanguage = state =>
   state.preferences.language ?? deviceLanguage(LANGUAGES);
 export const selectOrderNotices = state => state.preferences.orderNotices;
+export const selectShouldAskForNotices = ({preferences}) =>
+  preferences.orderNotices && !preferences.askedForNotices;

@@ -4,13 +4,25 @@ import {useStore} from 'react-redux';
 import {v4 as uuid} from 'uuid';
 import {showToast} from '../../components/Toast';
 import {useLocale} from '../../i18n/useLocale';
+import {selectCatalogue} from '../../queries/catalogue';
 import {lineAdded, lineChanged, selectCartLines} from '../../store/cart';
 import {selectPendingOrder} from '../../store/checkout';
 
 const identity = ({type, refId, sizeMl, scent, sampleIds}) =>
   JSON.stringify([type, refId, sizeMl, scent, sampleIds?.slice().sort()]);
 
-function planAddition(state, item, replaceId) {
+/** A retired product leaves the catalogue, so its line has to remember what it was called. */
+function withNames(item, {productsById}) {
+  const {refId, scent, sampleIds = []} = item;
+  const names = [refId, scent?.mixA, scent?.mixB, ...sampleIds]
+    .map(id => productsById.get(id))
+    .filter(Boolean)
+    .map(({id, name, nameAr}) => [id, {name, nameAr}]);
+  return {...item, names: Object.fromEntries(names)};
+}
+
+function planAddition(state, addition, replaceId) {
+  const item = withNames(addition, selectCatalogue(state));
   const lines = selectCartLines(state);
   const twin = lines.find(line => identity(line) === identity(item));
   if (selectPendingOrder(state)) {
