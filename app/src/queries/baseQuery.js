@@ -29,7 +29,8 @@ async function send({timeoutMs = TIMEOUT_MS, ...request}) {
  */
 export async function baseQuery(request, {getState, dispatch}, {saved} = {}) {
   const options = typeof request === 'string' ? {url: request} : request;
-  const token = saved === 'public' ? null : selectToken(getState());
+  const needsToken = saved !== 'public' && !options.headers?.Authorization;
+  const token = needsToken ? selectToken(getState()) : null;
   const {failure, status, data, headers} = await send({
     ...options,
     headers: {

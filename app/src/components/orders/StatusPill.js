@@ -11,13 +11,14 @@ const CLOSED = {
   returned: UNDONE,
 };
 
-export function StatusPill({status}) {
+/** `title` names a status that is not an order's. */
+export function StatusPill({status, title}) {
   const {t} = useLocale();
   const {fill, ink} = CLOSED[status] ?? OPEN;
   return (
     <View style={[styles.pill, {backgroundColor: colors[fill]}]}>
       <Text variant="small" weight="medium" color={ink}>
-        {t(`common.status.${status}`)}
+        {title ?? t(`common.status.${status}`)}
       </Text>
     </View>
   );

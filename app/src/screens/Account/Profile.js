@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
+import {IntroBand} from '../../components/IntroBand';
 import {Text} from '../../components/Text';
 import {useLocale} from '../../i18n/useLocale';
 import {colors, radii, space} from '../../theme';
@@ -7,12 +8,9 @@ import {colors, radii, space} from '../../theme';
 export function Profile({user}) {
   const {t, ltr} = useLocale();
   return (
-    <View style={styles.band}>
-      <Text role="heading" aria-level={2} variant="display" ownWords>
-        {user.name}
-      </Text>
+    <IntroBand title={user.name}>
       {[user.email, user.phone].filter(Boolean).map(contact => (
-        <Text key={contact} color="secondary">
+        <Text key={contact} color="secondary" style={styles.contact}>
           {ltr(contact)}
         </Text>
       ))}
@@ -22,24 +20,17 @@ export function Profile({user}) {
           {t('common.points', {count: user.pointsBalance})}
         </Text>
       </View>
-    </View>
+    </IntroBand>
   );
 }
 
 const styles = StyleSheet.create({
-  band: {
-    marginTop: -space.gutter,
-    marginHorizontal: -space.gutter,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.lg,
-    backgroundColor: colors.band,
-  },
+  contact: {marginTop: -space.sm},
   points: {
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    marginTop: space.md,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radii.pill,
