@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
 import {selectReply, selectRepliesRestored} from '../store/replies';
 import {api} from './api';
-import {useRead} from './useRead';
+import {allReads, useRead} from './useRead';
 
 const FRESH_FOR_SECONDS = 60;
 
@@ -72,16 +72,15 @@ export function useCatalogueRead() {
     skip: !useSelector(selectRepliesRestored),
     refetchOnMountOrArgChange: FRESH_FOR_SECONDS,
   };
-  const reads = [
+  const all = allReads([
     useRead(getProducts, undefined, options),
     useRead(getNotes, undefined, options),
     useRead(getConfig, undefined, options),
-  ];
+  ]);
   const catalogue = useCatalogue();
   return {
-    data: reads.every(read => read.data) ? catalogue : undefined,
-    error: reads.find(read => read.error)?.error,
-    isFetching: reads.some(read => read.isFetching),
-    retry: () => !options.skip && reads.forEach(read => read.retry()),
+    ...all,
+    data: all.data && catalogue,
+    retry: () => !options.skip && all.retry(),
   };
 }

@@ -35,3 +35,13 @@ export function usePagedRead(endpoint, arg, options) {
     },
   };
 }
+
+/** Several reads as one. `data` lists theirs once they all have some. */
+export const allReads = reads => ({
+  data: reads.every(read => read.data !== undefined)
+    ? reads.map(read => read.data)
+    : undefined,
+  error: reads.find(read => read.error)?.error,
+  isFetching: reads.some(read => read.isFetching),
+  retry: () => reads.forEach(read => read.retry()),
+});
