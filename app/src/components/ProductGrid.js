@@ -41,8 +41,8 @@ export function ProductGrid({
       keyExtractor={placeKey}
       renderItem={renderItem}
       strictMode
-      initialNumToRender={3}
-      maxToRenderPerBatch={3}
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
       windowSize={5}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

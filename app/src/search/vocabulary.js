@@ -66,7 +66,7 @@ export function lookUp(typed, vocabulary) {
   return {equals, begins: [], isCorrected: equals.length > 0};
 }
 
-export const SCENT_SCORES = {wholeName: 8, word: 5, start: 4};
+export const SCENT_SCORES = {wholeName: 8, word: 5, start: 4, otherStart: 3};
 
 /** What a looked-up word may say of each note or family, with a score. */
 export function scentHits({equals, begins}) {
@@ -78,7 +78,9 @@ export function scentHits({equals, begins}) {
     ...hitsOf(equals, ({beside}) =>
       beside.length === 0 ? SCENT_SCORES.wholeName : SCENT_SCORES.word,
     ),
-    ...hitsOf(begins, () => SCENT_SCORES.start),
+    ...hitsOf(begins, ({isMainName}) =>
+      isMainName ? SCENT_SCORES.start : SCENT_SCORES.otherStart,
+    ),
   ];
 }
 

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useDeferredValue, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
@@ -19,6 +19,8 @@ export function CatalogueScreen({navigation, route: {params}}) {
   const [{typed, noteId, filters, sort}, change] = useBrowsing(params);
   const search = useProductSearch(catalogue, typed);
   const note = catalogue.notesById.get(noteId);
+  // A chip answers its tap at once, and the grid follows.
+  const gridFilters = useDeferredValue(filters);
   const field = useRef(null);
 
   // A link's wishes are taken once, so that the same link works again later.
@@ -43,7 +45,7 @@ export function CatalogueScreen({navigation, route: {params}}) {
       <Loaded read={read} skeleton={<CardsSkeleton />}>
         {({products}) =>
           products.length > 0 ? (
-            <Results {...{search, note, filters, sort, change}} />
+            <Results filters={gridFilters} {...{search, note, sort, change}} />
           ) : (
             <EmptyState
               icon="spray"

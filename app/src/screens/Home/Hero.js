@@ -9,7 +9,7 @@ import {useAppWidth} from '../../components/useAppWidth';
 import {useLocale} from '../../i18n/useLocale';
 import {colors, space} from '../../theme';
 
-const PYRAMID_SHARE = 0.5;
+const PYRAMID_SHARE = 0.47;
 
 const EXAMPLE = recipeLayers(
   {
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingStart: space.gutter,
+    paddingEnd: space.sm,
     paddingVertical: space.xl,
     backgroundColor: colors.bandStrong,
   },

@@ -29,7 +29,7 @@ function Art({notes, icon, photoKeys = []}) {
     return (
       <View style={[styles.art, styles.marks]}>
         {notes.map(note => (
-          <NoteMark key={note.id} note={note} size={46} />
+          <NoteMark key={note.id} note={note} size={42} />
         ))}
       </View>
     );

@@ -1,4 +1,5 @@
 import {FAMILIES} from '@fragrance-shop/rules';
+import {sortProducts} from '../../search/filters';
 
 const RAIL_LENGTH = 10;
 
@@ -21,13 +22,13 @@ function alternating(products) {
 /** Chooses what Home shows from whatever the shop has. Any photo may be undefined. */
 export function shopWindow(products) {
   const featured = products.filter(product => product.featured);
-  const pictured = [
-    ...featured,
-    ...products.filter(product => !product.featured),
-  ].filter(product => product.photoKeys.length > 0);
+  const pictured = sortProducts(products, 'featured').filter(
+    product => product.photoKeys.length > 0,
+  );
   const faces = FAMILIES.map(family =>
     pictured.find(product => product.family === family),
   );
+  // The tiles prefer bottles that the shortcuts have not shown.
   const spare = [
     ...alternating(pictured.filter(product => !faces.includes(product))),
     ...faces.filter(Boolean),
@@ -43,6 +44,7 @@ export function shopWindow(products) {
       Mix: packshots(0, 1),
       DiscoveryBox: packshots(3, 4, 5, 6),
       Subscription: [bannerPhoto(at(2))],
+      Consultation: [bannerPhoto(at(7))],
     },
   };
 }

@@ -1,9 +1,10 @@
 import {LIMITS, mixVolumesMl, scentNameSchema} from '@fragrance-shop/rules';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 import {Button} from '../../components/Button';
+import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {FieldFrame} from '../../components/form/FieldFrame';
 import {FormField} from '../../components/form/FormField';
 import {useShopForm} from '../../components/form/useShopForm';
@@ -32,6 +33,7 @@ export function MixForm({catalogue}) {
   const [openSlot, setOpenSlot] = useState(null);
   const [ratioA, setRatioA] = useState(50);
   const [wantedMl, setWantedMl] = useState(null);
+  const [isAdded, setIsAdded] = useState(false);
   const {productsById, notesById} = catalogue;
   const [a, b] = SLOTS.map(slot => productsById.get(ids[slot]));
   const {sizes, size, problem} = mixOffer(a, b, wantedMl);
@@ -39,10 +41,17 @@ export function MixForm({catalogue}) {
   const addMix = form.submit(({name}) => {
     const scent = {name, mixA: a.id, mixB: b.id, ratioA};
     const item = {type: 'mix', scent, sizeMl: size.ml};
-    if (addToCart({...item, unitPriceEGP: size.priceEGP}, {quiet: true})) {
+    setIsAdded(
+      addToCart({...item, unitPriceEGP: size.priceEGP}, {quiet: true}),
+    );
+  });
+
+  // Leaving waits a render, so that the guard below has stood down.
+  useEffect(() => {
+    if (isAdded) {
       navigation.popTo('Cart');
     }
-  });
+  }, [isAdded, navigation]);
 
   function sizeHint() {
     const [mlA, mlB] = mixVolumesMl(size.ml, ratioA);
@@ -61,6 +70,7 @@ export function MixForm({catalogue}) {
               : t('common.addToCart')
           }
           disabled={!size}
+          busy={isAdded}
           onPress={addMix}
         />
       }>
@@ -114,6 +124,7 @@ export function MixForm({catalogue}) {
           onClose={() => setOpenSlot(null)}
         />
       ) : null}
+      <DiscardGuard when={isAdded ? false : form.formState.isDirty} />
     </Screen>
   );
 }

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     backgroundColor: colors.band,
   },
-  ratio: {paddingHorizontal: space.gutter},
+  ratio: {paddingHorizontal: space.gutter, paddingTop: space.sm},
   shares: {flexDirection: 'row', gap: space.gutter},
   share: {flex: 1},
   atStart: {alignItems: 'flex-start'},
