@@ -3,7 +3,7 @@ import {signedOut} from './account';
 
 const initialState = {
   deviceToken: null,
-  /** The server's time at the first and at the latest poll of this sign-in. */
+  /** The server's `asOf` at the first and at the latest poll of this sign-in. */
   startedAt: null,
   checkedAt: null,
   /** By order id: how many steps of its history the shopper has been told of. */
@@ -18,9 +18,9 @@ export const orderWatchSlice = createSlice({
     deviceTokenMade(watch, {payload: token}) {
       watch.deviceToken = token;
     },
-    ordersChecked(watch, {payload: serverTime}) {
-      watch.startedAt ??= serverTime;
-      watch.checkedAt = serverTime;
+    ordersChecked(watch, {payload: asOf}) {
+      watch.startedAt ??= asOf;
+      watch.checkedAt = asOf;
     },
     changeSeen(watch, {payload: {id, history}}) {
       watch.stepsSeen[id] = Math.max(watch.stepsSeen[id] ?? 0, history.length);

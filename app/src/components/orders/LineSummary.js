@@ -23,11 +23,12 @@ export function LinePicture({line, size}) {
   if (line.type === 'product') {
     return <Photo photoKey={line.photoKey} style={frame} />;
   }
+  const layers = line.notes ?? line.mergedNotes;
   return (
     <View style={[frame, styles.band]}>
-      {line.layers ? (
+      {layers ? (
         <StillPyramid
-          layers={line.layers}
+          layers={layers}
           family={line.scent.family}
           size={size - space.sm}
         />
@@ -39,14 +40,14 @@ export function LinePicture({line, size}) {
 }
 
 /** What goes into a line: notes by layer, the two halves of a mix, or a box's samples. */
-function contentsOf({recipe, parts, samples}, {t, nameOf, isolate}) {
+function contentsOf({notes, parts, samples}, {t, nameOf, isolate}) {
   const names = entities =>
     entities.map(each => isolate(nameOf(each))).join(t('common.list.comma'));
-  if (recipe) {
+  if (notes) {
     return LAYERS.map(layer =>
       t('orders.line.layer', {
         layer: t(`common.layer.${layer}`),
-        notes: names(recipe[layer]),
+        notes: names(notes[layer]),
       }),
     );
   }

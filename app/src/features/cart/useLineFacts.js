@@ -14,8 +14,7 @@ function factsOf(line, {productsById, notesById}, unknown) {
     return {samples: sampleIds.map(named)};
   }
   if (type === 'custom') {
-    const layers = recipeLayers(scent.noteIds, notesById);
-    return {name: scent.name, recipe: layers, layers};
+    return {name: scent.name, notes: recipeLayers(scent.noteIds, notesById)};
   }
   const halves = [scent.mixA, scent.mixB].map(named);
   const volumes = mixVolumesMl(sizeMl, scent.ratioA);
@@ -26,13 +25,13 @@ function factsOf(line, {productsById, notesById}, unknown) {
       nameAr,
       ml: volumes[at],
     })),
-    layers: halves.every(half => half.topNotes)
+    mergedNotes: halves.every(half => half.topNotes)
       ? mixLayers(...halves, scent.ratioA, notesById)
       : undefined,
   };
 }
 
-/** Fills a cart line in from the catalogue, to the shape that `LineSummary` draws. */
+/** Fills a cart line in from the catalogue, to the shape of an order's line. */
 export function useLineFacts(line) {
   const {t} = useLocale();
   const catalogue = useCatalogue();

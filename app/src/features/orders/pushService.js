@@ -12,11 +12,31 @@ import {
   selectOrderWatch,
 } from '../../store/orderWatch';
 
+/** Whatever happened before this sign-in's first poll is old history, not a change. */
 function unseenSteps(order, {startedAt, stepsSeen}) {
-  return order.history
-    .slice(stepsSeen[order.id] ?? 0)
-    .filter(({at}) => startedAt !== null && at >= startedAt)
-    .map(step => ({...step, order}));
+  const seen = stepsSeen[order.id];
+  const steps = seen
+    ? order.history.slice(seen)
+    : order.history.filter(({at}) => startedAt !== null && at > startedAt);
+  return steps.map(step => ({...step, order}));
+}
+
+async function takeChanges(store) {
+  const {dispatch, getState} = store;
+  const changedSince = selectOrderWatch(getState()).checkedAt;
+  const {data} = await getOrderChanges(store, {changedSince});
+  if (!data || data.asOf === changedSince) {
+    return [];
+  }
+  const changes = data.items.flatMap(order =>
+    unseenSteps(order, selectOrderWatch(getState())),
+  );
+  data.items.forEach(order => dispatch(changeSeen(order)));
+  dispatch(ordersChecked(data.asOf));
+  if (changes.length > 0) {
+    dispatch(api.util.invalidateTags(ORDER_TAGS));
+  }
+  return data.next ? [...changes, ...(await takeChanges(store))] : changes;
 }
 
 /** The shop as PushService sees it: the server's routes, and what the phone remembers. */
@@ -24,30 +44,8 @@ function shopBehind(store) {
   const {dispatch, getState, subscribe} = store;
   const watch = () => selectOrderWatch(getState());
 
-  async function changedOrders(cursor) {
-    const changedSince = watch().checkedAt;
-    const {data} = await getOrderChanges(store, {changedSince, cursor});
-    if (!data?.next || !changedSince) {
-      return data;
-    }
-    const rest = await changedOrders(data.next);
-    return rest && {...data, items: [...data.items, ...rest.items]};
-  }
-
   return {
-    async takeChanges() {
-      const reply = await changedOrders();
-      if (!reply) {
-        return [];
-      }
-      const changes = reply.items.flatMap(order => unseenSteps(order, watch()));
-      reply.items.forEach(order => dispatch(changeSeen(order)));
-      dispatch(ordersChecked(reply.asOf));
-      if (changes.length > 0) {
-        dispatch(api.util.invalidateTags(ORDER_TAGS));
-      }
-      return changes;
-    },
+    takeChanges: () => takeChanges(store),
     async saveDevice() {
       if (!watch().deviceToken) {
         dispatch(deviceTokenMade(uuid()));

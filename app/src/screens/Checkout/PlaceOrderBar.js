@@ -34,7 +34,11 @@ export function PlaceOrderBar({form, cart}) {
   function whyNot() {
     if (offline) {
       return (
-        <Notice icon="cloud-off-outline" text={t('common.youAreOffline')} />
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          text={t('common.youAreOffline')}
+        />
       );
     }
     if (obstacle) {

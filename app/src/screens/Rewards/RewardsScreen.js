@@ -1,6 +1,5 @@
 import {POINTS} from '@fragrance-shop/rules';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
 import {MorePages} from '../../components/PagedList';
@@ -11,7 +10,6 @@ import {usePullToRefresh} from '../../components/usePullToRefresh';
 import {useLocale} from '../../i18n/useLocale';
 import {getPoints} from '../../queries/rewards';
 import {usePagedRead} from '../../queries/useRead';
-import {selectUser} from '../../store/account';
 import {Balance} from './Balance';
 import {FriendCode} from './FriendCode';
 import {InviteCode} from './InviteCode';
@@ -19,17 +17,16 @@ import {PointsEntry} from './PointsEntry';
 
 export function RewardsScreen() {
   const {t} = useLocale();
-  const {inviteCode} = useSelector(selectUser);
   const read = usePagedRead(getPoints);
   const refreshControl = usePullToRefresh(read);
-  const {balance, referral} = read.firstPage ?? {};
+  const {balance, inviteCode, canEnterCode, referred} = read.firstPage ?? {};
   return (
     <Loaded read={read}>
       {entries => (
         <Screen refreshControl={refreshControl}>
           <Balance balance={balance} />
-          {referral === 'open' ? <FriendCode /> : null}
-          {referral === 'waiting' ? (
+          {canEnterCode ? <FriendCode /> : null}
+          {referred && !entries.some(({reason}) => reason === 'purchase') ? (
             <Notice
               icon="check-circle-outline"
               text={t('rewards.friend.accepted', POINTS)}
