@@ -7,25 +7,10 @@ import {Notice} from '../../components/Notice';
 import {StatusPill} from '../../components/orders/StatusPill';
 import {Card} from '../../components/Section';
 import {Text} from '../../components/Text';
+import {RequestDetails} from '../../features/consultations/RequestDetails';
 import {useLocale} from '../../i18n/useLocale';
 import {changeConsultationStatus} from '../../queries/consultations';
 import {space} from '../../theme';
-
-function Answers({answers: {family, occasions, notesToAvoid}}) {
-  const {t, list, isolate} = useLocale();
-  const lines = [
-    family &&
-      t('consultation.answer.family', {family: t(`common.family.${family}`)}),
-    t('consultation.answer.occasions', {
-      occasions: list(
-        occasions.map(each => t(`consultation.occasion.${each}`)),
-      ),
-    }),
-    notesToAvoid &&
-      t('consultation.answer.avoid', {notes: isolate(notesToAvoid)}),
-  ];
-  return <Text color="secondary">{lines.filter(Boolean).join('\n')}</Text>;
-}
 
 function CancelLink({id}) {
   const {t, errorText} = useLocale();
@@ -53,8 +38,8 @@ function CancelLink({id}) {
 }
 
 export function RequestCard({request}) {
-  const {t, date, ltr} = useLocale();
-  const {id, status, slot, phone, answers, createdAt} = request;
+  const {t, date} = useLocale();
+  const {id, status, createdAt} = request;
   return (
     <Card>
       <View style={styles.head}>
@@ -66,10 +51,7 @@ export function RequestCard({request}) {
           {date(createdAt)}
         </Text>
       </View>
-      <Text variant="label">
-        {t(`consultation.call.${slot}`, {phone: ltr(phone)})}
-      </Text>
-      <Answers answers={answers} />
+      <RequestDetails request={request} />
       {nextConsultationStatuses(status, 'customer').includes('cancelled') ? (
         <CancelLink id={id} />
       ) : null}
