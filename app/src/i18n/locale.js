@@ -3,6 +3,8 @@ import {i18n} from './i18n';
 const groupThousands = number =>
   String(number).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 
+i18n.services.formatter.add('thousands', groupThousands);
+
 /** A bare `2027-01-15` is that calendar day wherever the phone is. */
 const toDate = iso => new Date(iso.length === 10 ? `${iso}T12:00:00` : iso);
 

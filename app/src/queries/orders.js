@@ -52,3 +52,9 @@ export const rememberQuote = ({items, points, address}, quote) =>
       value: quote,
     },
   ]);
+
+/** Lets the confirmation draw a new order at once, even if the connection has just gone. */
+export const rememberOrder = order =>
+  api.util.upsertQueryEntries([
+    {endpointName: getOrder.name, arg: order.id, value: order},
+  ]);

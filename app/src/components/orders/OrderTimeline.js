@@ -26,7 +26,7 @@ function milestonesOf(history) {
 
 function fillOf({status, at}) {
   if (!at) {
-    return {backgroundColor: colors.divider};
+    return {backgroundColor: colors.skeleton};
   }
   return {
     backgroundColor: colors[ORDER_PATH.includes(status) ? 'teal' : 'burgundy'],

@@ -22,7 +22,7 @@ function Amount({title, amount, variant = 'body', color = 'prose', style}) {
 
 /** An order's or a cart's sums. A `deliveryFee` of null is one that is not known yet. */
 export function OrderTotals({totals}) {
-  const {t, money, number, ltr} = useLocale();
+  const {t, money, number} = useLocale();
   const {subtotal, pointsUsed, discount, deliveryFee, total} = totals;
   const hasFee = deliveryFee !== null;
   return (
@@ -31,7 +31,7 @@ export function OrderTotals({totals}) {
       {discount > 0 ? (
         <Amount
           title={t('orders.totals.discount', {points: number(pointsUsed)})}
-          amount={t('common.money', {amount: ltr(`−${number(discount)}`)})}
+          amount={`−${money(discount)}`}
           color="saving"
         />
       ) : null}

@@ -1,5 +1,5 @@
 import {v4 as uuid} from 'uuid';
-import {createOrder, rememberQuote} from '../../queries/orders';
+import {createOrder, rememberOrder, rememberQuote} from '../../queries/orders';
 import {cartEmptied} from '../../store/cart';
 import {
   checkoutFinished,
@@ -48,6 +48,7 @@ export const sendPendingOrder =
       createOrder.initiate(pending, ATTEMPT),
     );
     if (order) {
+      dispatch(rememberOrder(order));
       // The key outlives the cart on disk, so a kill between the two writes cannot order twice.
       dispatch(cartEmptied());
       await saveNow('cart').catch(() => {});

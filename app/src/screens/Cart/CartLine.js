@@ -4,6 +4,7 @@ import {useDispatch} from 'react-redux';
 import {IconButton, LinkButton} from '../../components/Button';
 import {lineName, LineSummary} from '../../components/orders/LineSummary';
 import {Text} from '../../components/Text';
+import {useAppWidth} from '../../components/useAppWidth';
 import {LineWarning} from '../../features/cart/LineWarning';
 import {useLineFacts} from '../../features/cart/useLineFacts';
 import {useLocale} from '../../i18n/useLocale';
@@ -18,6 +19,7 @@ export function CartLine({entry}) {
   const {t, money} = locale;
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isNarrow = useAppWidth() < 360;
   const remove = useRemoveLine();
   const facts = useLineFacts(line);
   const name = lineName(facts, locale);
@@ -25,7 +27,7 @@ export function CartLine({entry}) {
     <View style={styles.line}>
       <LineSummary
         line={facts}
-        pictureSize={80}
+        pictureSize={isNarrow ? 56 : 80}
         trailing={
           <IconButton
             icon="trash-can-outline"

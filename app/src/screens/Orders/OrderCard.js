@@ -33,15 +33,17 @@ export function OrderCard({order, onPress}) {
             <Text color="prose" numberOfLines={2}>
               {names.join(comma)}
             </Text>
-            <Text variant="small" color="muted">
-              {order.subscriptionId
-                ? t('orders.subscriptionOn', {date: when})
-                : when}
-            </Text>
+            <View style={styles.facts}>
+              <Text variant="small" color="muted">
+                {order.subscriptionId
+                  ? t('orders.subscriptionOn', {date: when})
+                  : when}
+              </Text>
+              <Text variant="label" weight="bold">
+                {money(order.total)}
+              </Text>
+            </View>
           </View>
-          <Text variant="label" weight="bold">
-            {money(order.total)}
-          </Text>
           <Icon
             name="chevron-forward"
             color="fieldBorder"
@@ -56,5 +58,12 @@ export function OrderCard({order, onPress}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   fill: {flex: 1},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   chevron: {marginHorizontal: -space.sm},
 });
