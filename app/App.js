@@ -13,6 +13,7 @@ import {ToastHost} from './src/components/Toast';
 import {BackgroundWork} from './src/features/BackgroundWork';
 import {LocaleProvider} from './src/i18n/useLocale';
 import {Navigation} from './src/navigation/Navigation';
+import {api} from './src/queries/api';
 import {openStore} from './src/store/openStore';
 import {selectLanguage} from './src/store/preferences';
 import {colors} from './src/theme';
@@ -35,7 +36,12 @@ function Shop() {
 export function App() {
   const [store, setStore] = useState(null);
   useEffect(() => {
-    openStore().then(setStore);
+    const opening = openStore();
+    opening.then(setStore);
+    // Android can close the app's screen and keep its JavaScript; this stops the cache's timers.
+    return () => {
+      opening.then(opened => opened.dispatch(api.util.resetApiState()));
+    };
   }, []);
 
   return (

@@ -70,6 +70,7 @@ export async function chromiumPhone(browser, shop, options = {}) {
     tap: (name, which) => control(name, which).click(),
     doubleTap: name => control(name).dblclick(),
     type: (label, words) => field(label).fill(words),
+    pressEnter: label => field(label).press('Enter'),
     async nudge(label, count) {
       const key =
         count > 0 === (language === 'ar') ? 'ArrowLeft' : 'ArrowRight';

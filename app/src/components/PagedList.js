@@ -21,7 +21,14 @@ export function MorePages({read}) {
 }
 
 /** A screen that is one list from `usePagedRead`, with its loading, failed and empty states. */
-export function PagedList({read, header, empty, renderItem, ...props}) {
+export function PagedList({
+  read,
+  header,
+  empty,
+  renderItem,
+  gap = space.md,
+  ...props
+}) {
   const inset = useBottomInset();
   return (
     <FlatList
@@ -37,7 +44,7 @@ export function PagedList({read, header, empty, renderItem, ...props}) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
-        {paddingBottom: space.gutter + inset},
+        {gap, paddingBottom: space.gutter + inset},
       ]}
       {...props}
     />
@@ -45,6 +52,6 @@ export function PagedList({read, header, empty, renderItem, ...props}) {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: space.md, padding: space.gutter},
+  content: {flexGrow: 1, padding: space.gutter},
   more: {alignSelf: 'center', minHeight: 44},
 });

@@ -73,6 +73,9 @@ export function jestPhone(shop, {language = 'en'}) {
       fireEvent(field, 'focus');
       fireEvent.changeText(field, text);
     },
+    async pressEnter(label) {
+      fireEvent(await findField(label), 'submitEditing');
+    },
     async nudge(label, steps) {
       const actionName = steps > 0 ? 'increment' : 'decrement';
       for (let step = 0; step < Math.abs(steps); step += 1) {

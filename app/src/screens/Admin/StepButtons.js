@@ -8,6 +8,9 @@ import {useLocale} from '../../i18n/useLocale';
 import {selectOffline} from '../../store/connection';
 import {space} from '../../theme';
 
+// The step after takes this one's place, so a double tap would otherwise take both.
+const DOUBLE_TAP_MS = 400;
+
 /**
  * The next steps open to staff, each `{title, kind, request, confirm?}`. A tap sends its `request`
  * to `endpoint`, after a ConfirmSheet made from `confirm` if it has one.
@@ -15,12 +18,20 @@ import {space} from '../../theme';
 export function StepButtons({endpoint, steps}) {
   const {errorText} = useLocale();
   const offline = useSelector(selectOffline);
-  const [send, {isLoading}] = endpoint.useMutation();
+  const [send] = endpoint.useMutation();
+  const [busy, setBusy] = useState(false);
   const [asking, setAsking] = useState(null);
-  const take = step =>
-    send(step.request)
-      .unwrap()
-      .catch(error => showToast(errorText(error)));
+  async function take({request}) {
+    setBusy(true);
+    const [{error}] = await Promise.all([
+      send(request),
+      new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS)),
+    ]);
+    if (error) {
+      showToast(errorText(error));
+    }
+    setBusy(false);
+  }
   return (
     <View style={styles.steps}>
       {steps.map(step => (
@@ -28,7 +39,7 @@ export function StepButtons({endpoint, steps}) {
           key={step.title}
           kind={step.kind}
           title={step.title}
-          disabled={offline || isLoading}
+          disabled={offline || busy}
           onPress={() => (step.confirm ? setAsking(step) : take(step))}
           style={styles.step}
         />

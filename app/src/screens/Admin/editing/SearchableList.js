@@ -21,6 +21,7 @@ export function SearchableList({
   return (
     <>
       <PagedList
+        gap={0}
         read={{...read, data: read.data && find(read.data, typed)}}
         header={
           <SearchField

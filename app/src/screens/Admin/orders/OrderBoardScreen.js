@@ -46,6 +46,7 @@ export function OrderBoardScreen({navigation}) {
 
   return (
     <PagedList
+      gap={0}
       read={searchError ? {...orders, data: []} : orders}
       header={
         <View style={styles.header}>

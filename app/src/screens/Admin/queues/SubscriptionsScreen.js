@@ -37,7 +37,7 @@ function Subscription({subscription}) {
       </Text>
       {status === 'active' ? (
         <Text variant="label">
-          {t('subscription.next', {
+          {t('admin.subscriptions.next', {
             date: date(nextShipDate),
           })}
         </Text>
