@@ -26,7 +26,7 @@ export const repliesSlice = createSlice({
     builder
       .addMatcher(isSavedRead, ({byKey}, {payload, meta}) => {
         const key = replyKey(meta.arg.endpointName, meta.arg.originalArgs);
-        const data = payload.pages
+        const data = payload?.pages
           ? {pages: payload.pages.slice(0, 1)}
           : payload;
         byKey[key] = Object.freeze({scope: meta.baseQueryMeta.saved, data});
