@@ -20,7 +20,9 @@ export const cartSlice = createSlice({
     quantityStepped(cart, {payload: {id, step}}) {
       const {min, max} = LIMITS.qty;
       const line = cart.lines.find(each => each.id === id);
-      line.qty = Math.min(max, Math.max(min, line.qty + step));
+      if (line) {
+        line.qty = Math.min(max, Math.max(min, line.qty + step));
+      }
     },
     lineRemoved(cart, {payload: id}) {
       cart.lines = cart.lines.filter(line => line.id !== id);

@@ -19,7 +19,12 @@ export function useRemoveLine() {
   const {t, isolate} = useLocale();
   const {dispatch, getState} = useStore();
   return (line, name) => {
-    const index = selectCartLines(getState()).indexOf(line);
+    const index = selectCartLines(getState()).findIndex(
+      ({id}) => id === line.id,
+    );
+    if (index < 0) {
+      return;
+    }
     dispatch(lineRemoved(line.id));
     showToast(t('cart.removed', {name: isolate(name)}), {
       title: t('common.undo'),

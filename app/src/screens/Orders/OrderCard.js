@@ -18,7 +18,7 @@ export function OrderCard({order, onPress}) {
   const when = date(order.createdAt);
   return (
     <Touchable
-      label={[title, status, when, money(order.total), ...names].join(comma)}
+      label={[title, status, ...names, when, money(order.total)].join(comma)}
       onPress={onPress}>
       <Card>
         <View style={styles.row}>
