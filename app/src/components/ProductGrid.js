@@ -26,8 +26,12 @@ export function ProductGrid({
 }) {
   const width = useCardWidth();
   const grid = useRef(null);
+  const shownKey = useRef(viewKey);
   useEffect(() => {
-    grid.current.scrollToOffset({offset: 0, animated: false});
+    if (shownKey.current !== viewKey) {
+      shownKey.current = viewKey;
+      grid.current.scrollToOffset({offset: 0, animated: false});
+    }
   }, [viewKey]);
   const renderItem = useCallback(
     ({item}) => renderCard(item, width),

@@ -28,7 +28,8 @@ export const {syncFavourites, getRetiredProduct} = api.injectEndpoints({
             ? {
                 method: 'POST',
                 url: '/favourites/merge',
-                data: {productIds: sentIds},
+                // The server takes the last as the newest.
+                data: {productIds: [...sentIds].reverse()},
               }
             : '/favourites',
         );

@@ -20,9 +20,12 @@ export function RetiredFavourite({id}) {
         <Text variant="label" weight="bold" numberOfLines={2} ownWords>
           {name}
         </Text>
-        <Text variant="small" color="burgundy">
-          {t('favourites.retired')}
-        </Text>
+        {/* It may only be newer than this phone's catalogue. */}
+        {product?.active ? null : (
+          <Text variant="small" color="burgundy">
+            {t('favourites.retired')}
+          </Text>
+        )}
       </View>
       <RemoveButton id={id} name={name} style={styles.remove} />
     </Card>
