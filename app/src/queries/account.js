@@ -14,7 +14,7 @@ export const {
   endpoints: build => ({
     signIn: build.mutation(post('/auth/login')),
     signUp: build.mutation(post('/auth/signup')),
-    resetPassword: build.mutation(post('/auth/reset')),
+    resetPassword: build.mutation(post('/auth/reset-password')),
     changePassword: build.mutation(post('/me/password')),
     // Sent after the phone has forgotten the token, so it carries its own.
     revokeToken: build.mutation({

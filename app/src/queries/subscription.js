@@ -1,11 +1,6 @@
 import {api} from './api';
 
-const write = method => ({
-  query: data => ({url: '/subscription', method, data}),
-  invalidatesTags: ['Subscription'],
-});
-
-export const {getSubscription, savePlan, changeSubscriptionStatus} = api
+export const {getSubscription, putSubscription} = api
   .enhanceEndpoints({addTagTypes: ['Subscription']})
   .injectEndpoints({
     endpoints: build => ({
@@ -14,7 +9,9 @@ export const {getSubscription, savePlan, changeSubscriptionStatus} = api
         extraOptions: {saved: 'private'},
         providesTags: ['Subscription'],
       }),
-      savePlan: build.mutation(write('PUT')),
-      changeSubscriptionStatus: build.mutation(write('PATCH')),
+      putSubscription: build.mutation({
+        query: data => ({url: '/subscription', method: 'PUT', data}),
+        invalidatesTags: ['Subscription'],
+      }),
     }),
   }).endpoints;

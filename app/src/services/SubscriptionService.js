@@ -1,8 +1,4 @@
-import {
-  changeSubscriptionStatus,
-  getSubscription,
-  savePlan,
-} from '../queries/subscription';
+import {getSubscription, putSubscription} from '../queries/subscription';
 
 /**
  * The monthly subscription, kept by the shop's own server. Each call resolves to the
@@ -17,17 +13,17 @@ export function createSubscriptionService(dispatch) {
       }),
     ).unwrap();
 
-  const change = (endpoint, body) =>
-    dispatch(endpoint.initiate(body, {track: false}))
+  const change = body =>
+    dispatch(putSubscription.initiate(body, {track: false}))
       .unwrap()
       .then(get);
-  const moveTo = status => () => change(changeSubscriptionStatus, {status});
+  const moveTo = status => () => change({status});
 
   return {
     get,
     /** On a running subscription it changes the choices, and keeps the status and the price. */
     start: (families, deliveryDay, addressId) =>
-      change(savePlan, {families, deliveryDay, addressId}),
+      change({families, deliveryDay, addressId}),
     pause: moveTo('paused'),
     resume: moveTo('active'),
     cancel: moveTo('cancelled'),

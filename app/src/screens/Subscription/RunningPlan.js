@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Button, LinkButton} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconLine} from '../../components/IconLine';
+import {Notice} from '../../components/Notice';
 import {StatusPill} from '../../components/orders/StatusPill';
 import {Screen} from '../../components/Screen';
 import {Card, Section} from '../../components/Section';
@@ -43,7 +44,7 @@ function Choices({plan, subscription: {families, deliveryDay, addressId}}) {
 
 export function RunningPlan({plan, subscription, service, header, onEdit}) {
   const {t, date, errorText} = useLocale();
-  const {status, nextShipDate} = subscription;
+  const {status, nextShipDate, problem} = subscription;
   const isActive = status === 'active';
   const toggle = isActive ? 'pause' : 'resume';
   const [underWay, setUnderWay] = useState(null);
@@ -71,6 +72,12 @@ export function RunningPlan({plan, subscription, service, header, onEdit}) {
             title={t(`subscription.status.${status}`)}
           />
         }>
+        {problem ? (
+          <Notice
+            tone="warning"
+            text={t('subscription.missed', {date: date(problem.date)})}
+          />
+        ) : null}
         <Card>
           <Text variant="heading">
             {isActive
