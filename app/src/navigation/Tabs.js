@@ -71,7 +71,7 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
-  bar: {borderTopColor: colors.skeleton, elevation: 0},
+  bar: {borderTopColor: colors.skeleton, elevation: 0, overflow: 'hidden'},
   // Takes back the library's padding, which would cut the longest label on a narrow phone.
   item: {marginHorizontal: -4},
 });
