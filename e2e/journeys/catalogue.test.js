@@ -18,7 +18,7 @@ journey('search, filters and sorting work together', async ({phone}) => {
   await phone.tap('Show 3 fragrances');
   await phone.see('3 fragrances with a close spelling');
   // Its smaller bottles cost under 500.
-  await phone.seeControl(/Delta Jasmine, .*620 EGP · 30 ml$/);
+  await phone.seeControl(/Delta Jasmine, .*620 EGP · 30 ml/);
 
   await phone.tap('Sort: Best match');
   await phone.tap('Highest price');

@@ -24,6 +24,20 @@ function Tick({chosen}) {
   );
 }
 
+/** Drawn over the card, whose name says the rating in words. */
+function Rating({rating, photoSize}) {
+  return (
+    <View aria-hidden style={[styles.overPhoto, {height: photoSize}]}>
+      <View style={styles.rating}>
+        <Text variant="caption" weight="medium">
+          {rating}
+        </Text>
+        <Icon name="star" size={12} color="tealMid" />
+      </View>
+    </View>
+  );
+}
+
 /**
  * `eyebrow`, `detail` and `price` replace the family, the leading notes and the lowest price.
  * `corner` is a control of its own over the photo. `onPress` is given the product.
@@ -46,6 +60,7 @@ export const ProductCard = memo(function ProductCard({
   const comma = t('common.list.comma');
   const pricesEGP = product.sizes.map(size => size.priceEGP);
   const lowestPrice = money(Math.min(...pricesEGP));
+  const rating = product.ratingCount > 0 ? product.ratingAvg.toFixed(1) : null;
   const lines = {
     name: nameOf(product),
     eyebrow: eyebrow ?? t(`common.family.${product.family}`),
@@ -60,6 +75,7 @@ export const ProductCard = memo(function ProductCard({
       (pricesEGP.length > 1
         ? t('common.fromPrice', {price: lowestPrice})
         : lowestPrice),
+    rating: rating && t('common.rated', {rating}),
   };
   return (
     <View style={{width}}>
@@ -76,21 +92,15 @@ export const ProductCard = memo(function ProductCard({
             style={[styles.photo, {height: width}]}
           />
           {chosen === undefined ? null : <Tick chosen={chosen} />}
-          {product.ratingCount > 0 ? (
-            <View style={styles.rating}>
-              <Text variant="caption" weight="medium">
-                {product.ratingAvg.toFixed(1)}
-              </Text>
-              <Icon name="star" size={12} color="tealMid" />
-            </View>
-          ) : null}
         </View>
-        <Text variant="eyebrow" color="burgundy" numberOfLines={2}>
-          {lines.eyebrow}
-        </Text>
-        <Text variant="label" weight="bold" numberOfLines={2} ownWords>
-          {lines.name}
-        </Text>
+        <View style={styles.names}>
+          <Text variant="label" weight="bold" numberOfLines={2} ownWords>
+            {lines.name}
+          </Text>
+          <Text variant="eyebrow" color="burgundy" numberOfLines={2}>
+            {lines.eyebrow}
+          </Text>
+        </View>
         <Text variant="caption" color="muted" numberOfLines={2}>
           {lines.detail}
         </Text>
@@ -104,6 +114,7 @@ export const ProductCard = memo(function ProductCard({
           {lines.price}
         </Text>
       </Touchable>
+      {rating ? <Rating rating={rating} photoSize={width} /> : null}
       {corner ? <View style={styles.corner}>{corner}</View> : null}
     </View>
   );
@@ -113,10 +124,17 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: 2},
   picture: {marginBottom: 6},
   photo: {borderRadius: radii.control},
-  rating: {
+  // The name is read first, though it is drawn under its eyebrow.
+  names: {flexDirection: 'column-reverse', gap: 2},
+  overPhoto: {
     position: 'absolute',
-    bottom: space.sm,
-    end: space.sm,
+    top: 0,
+    end: 0,
+    justifyContent: 'flex-end',
+    padding: space.sm,
+    pointerEvents: 'none',
+  },
+  rating: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -15,9 +15,10 @@ const ACCORD_BY_FAMILY = {oriental: 'amber', floral: 'floral', woody: 'woody'};
 function Shortcut({family, photoKey}) {
   const {t} = useLocale();
   const name = t(`common.family.${family}`);
+  const text = t(`home.families.${family}`);
   return (
     <Touchable
-      label={t(`home.families.${family}.label`)}
+      label={`${name}. ${text}`}
       onPress={() => openTab('Catalogue', {family})}
       style={styles.shortcut}>
       {photoKey ? (
@@ -31,7 +32,7 @@ function Shortcut({family, photoKey}) {
         {name}
       </Text>
       <Text variant="caption" color="muted" center>
-        {t(`home.families.${family}.text`)}
+        {text}
       </Text>
     </Touchable>
   );
