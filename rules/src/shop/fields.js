@@ -25,8 +25,10 @@ export const choice = (values, code = 'choice_required') =>
 export const flag = fallback =>
   z.boolean({error: 'invalid_request'}).default(fallback);
 
+export const ID_PATTERN = /^[\w-]{1,64}$/;
+
 export const id = (code = 'invalid_request') =>
-  z.string({error: code}).regex(/^[\w-]{1,64}$/, {error: code});
+  z.string({error: code}).regex(ID_PATTERN, {error: code});
 
 export const list = (item, {min = 0, max}, code) =>
   z.array(item, {error: code}).min(min, {error: code}).max(max, {error: code});

@@ -1,7 +1,7 @@
 export * from './accounts.js';
 export * from './catalogue.js';
 export {contactOf, emailSchema, phoneSchema} from './contact.js';
-export {nameSchema} from './fields.js';
+export {ID_PATTERN, nameSchema} from './fields.js';
 export * from './governorates.js';
 export * from './limits.js';
 export * from './orders.js';

@@ -1,0 +1,62 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import {Kysely, sql, SqliteDialect} from 'kysely';
+
+const MAX_STATEMENTS = 500;
+const WAL_TRIES = 100;
+const WAL_RETRY_MS = 20;
+
+export const DIALECT = {
+  serialKey: 'integer primary key',
+  bytes: 'blob',
+  beginAlone: ['begin immediate'],
+};
+
+// Two servers that create the file together both switch it to WAL, and SQLite's busy
+// timeout does not cover that step.
+async function switchToWal(sqlite, triesLeft) {
+  try {
+    sqlite.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) {
+      throw error;
+    }
+    await sleep(WAL_RETRY_MS);
+    await switchToWal(sqlite, triesLeft - 1);
+  }
+}
+
+// Kysely would prepare every query afresh.
+function reusingStatements(sqlite) {
+  const statements = new Map();
+  return {
+    prepare(text) {
+      if (!statements.has(text)) {
+        if (statements.size === MAX_STATEMENTS) {
+          statements.clear();
+        }
+        statements.set(text, sqlite.prepare(text));
+      }
+      return statements.get(text);
+    },
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+    close: () => sqlite.close(),
+  };
+}
+
+export async function connect(file) {
+  const sqlite = new Database(file);
+  await switchToWal(sqlite, WAL_TRIES);
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
+  const db = new Kysely({
+    dialect: new SqliteDialect({database: reusingStatements(sqlite)}),
+  });
+  return Object.assign(db, {
+    // secure_delete zeroes erased text, but the log holds older copies of its pages.
+    forgetErased: () => sql`pragma wal_checkpoint(truncate)`.execute(db),
+  });
+}
