@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
 import {Button} from '../components/Button';
-import {FormFailure} from '../components/form/FormField';
+import {CheckFieldsHint, FormFailure} from '../components/form/FormField';
 import {Notice} from '../components/Notice';
 import {useLocale} from '../i18n/useLocale';
 import {selectOffline} from '../store/connection';
@@ -20,6 +20,7 @@ export function OnlineSubmit({form, ...button}) {
       ) : (
         <FormFailure form={form} />
       )}
+      <CheckFieldsHint form={form} />
       <Button kind="submit" busy={form.busy} disabled={offline} {...button} />
     </>
   );

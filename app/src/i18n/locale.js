@@ -1,5 +1,7 @@
 import {i18n} from './i18n';
 
+const ARABIC = /[\u0600-\u06FF]/;
+
 const groupThousands = number =>
   String(number).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 
@@ -58,8 +60,9 @@ export function createLocale(language, t = i18n.getFixedT(language)) {
           }),
     /** Keeps a phone number, code or signed amount in order inside Arabic text. */
     ltr: text => (isRtl ? `\u2066${text}\u2069` : String(text)),
-    /** Keeps a name in either script from reordering the Arabic around it. */
-    isolate: text => (isRtl ? `\u2068${text}\u2069` : text),
+    /** Keeps a name in either script from reordering the words around it. */
+    isolate: text =>
+      isRtl || ARABIC.test(text) ? `\u2068${text}\u2069` : text,
     errorText: ({code}) =>
       t([`common.failure.${code}`, `refusals.${code}`, 'common.failure.other']),
   };

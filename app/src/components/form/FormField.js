@@ -1,6 +1,7 @@
 import {useController, useFormState} from 'react-hook-form';
 import {useLocale} from '../../i18n/useLocale';
 import {Notice} from '../Notice';
+import {Text} from '../Text';
 import {TextField} from './TextField';
 
 /** Binds a TextField, or the field named by `as`, to one value of a `useShopForm`. */
@@ -33,5 +34,16 @@ export function FormFailure({form}) {
   const {errors} = useFormState({control: form.control});
   return errors.root ? (
     <Notice tone="error" text={errorText({code: errors.root.message})} />
+  ) : null;
+}
+
+/** Goes beside a fixed button, from where the field that was refused may be out of sight. */
+export function CheckFieldsHint({form}) {
+  const {t} = useLocale();
+  const {root, ...fieldErrors} = useFormState({control: form.control}).errors;
+  return Object.keys(fieldErrors).length > 0 ? (
+    <Text color="burgundy" center>
+      {t('common.checkFields')}
+    </Text>
   ) : null;
 }

@@ -4,7 +4,7 @@ import {useLocale} from '../../i18n/useLocale';
 import {colors, fonts, sizes, space} from '../../theme';
 import {IconButton} from '../Button';
 import {Icon} from '../Icon';
-import {Text} from '../Text';
+import {directionOf, Text} from '../Text';
 import {boxStyles, FieldFrame} from './FieldFrame';
 
 const VERBATIM = {autoCapitalize: 'none', autoCorrect: false};
@@ -36,6 +36,7 @@ export function TextField({
   ...input
 }) {
   const {t, language, isRtl, direction} = useLocale();
+  const typedDirection = value ? directionOf(value) : direction;
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
@@ -68,7 +69,7 @@ export function TextField({
             styles.input,
             {fontFamily: fonts[language].regular},
             isRtl && styles.arabic,
-            styles[kind ? 'ltr' : direction],
+            styles[kind ? 'ltr' : typedDirection],
             input.multiline && styles.multiline,
           ]}
           {...KINDS[kind]}

@@ -3,7 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {Button} from '../../components/Button';
 import {ChipsField} from '../../components/form/ChipsField';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
-import {FormField} from '../../components/form/FormField';
+import {CheckFieldsHint, FormField} from '../../components/form/FormField';
 import {SelectField} from '../../components/form/SelectField';
 import {useShopForm} from '../../components/form/useShopForm';
 import {Screen} from '../../components/Screen';
@@ -44,6 +44,7 @@ export function PlanForm({plan, running, service, header, onClose}) {
     <Screen
       footer={
         <>
+          <CheckFieldsHint form={form} />
           {address ? (
             <Text variant="small" color="secondary" center>
               {monthlyTotalText({...plan, address}, locale)}
