@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useLocale} from '../i18n/useLocale';
 import {colors, sizes} from '../theme';
 import {directionProps} from './Directed';
@@ -9,10 +9,11 @@ const MOST_NUDGES = 10;
 
 /**
  * The wrapper speaks for the slider, since the library reads out only percentages.
- * It is mirrored with `inverted` inside a left-to-right box, which works alike everywhere.
+ * On the phones `inverted` mirrors all of it, so it sits in a left-to-right box; in a
+ * browser it mirrors only the touches, and the box's direction mirrors the drawing.
  */
 export function Slider({label, valueText, value, min, max, step, onChange}) {
-  const {isRtl} = useLocale();
+  const {isRtl, direction} = useLocale();
   const nudge = sign => {
     const distance = Math.max(step, (max - min) / MOST_NUDGES);
     onChange(Math.min(max, Math.max(min, value + sign * distance)));
@@ -35,7 +36,9 @@ export function Slider({label, valueText, value, min, max, step, onChange}) {
         nudge(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
       onKeyDown={({key}) => arrowKeys[key] && nudge(arrowKeys[key])}>
-      <View aria-hidden {...directionProps('ltr')}>
+      <View
+        aria-hidden
+        {...directionProps(Platform.OS === 'web' ? direction : 'ltr')}>
         <NativeSlider
           tapToSeek
           inverted={isRtl}
