@@ -26,9 +26,13 @@ const wholeList = url => ({
   providesTags: ['Catalogue'],
 });
 
-const {getProducts, getNotes, getConfig} = api.injectEndpoints({
+const {getProduct, getProducts, getNotes, getConfig} = api.injectEndpoints({
   endpoints: build => ({
     getProducts: build.query(wholeList('/products')),
+    getProduct: build.query({
+      query: id => `/products/${encodeURIComponent(id)}`,
+      extraOptions: {saved: 'public'},
+    }),
     getNotes: build.query(wholeList('/notes')),
     getConfig: build.query({
       query: () => '/config',
@@ -37,6 +41,8 @@ const {getProducts, getNotes, getConfig} = api.injectEndpoints({
     }),
   }),
 }).endpoints;
+
+export {getProduct};
 
 const NO_PRODUCTS = [];
 const byId = items => new Map(items.map(item => [item.id, item]));

@@ -10,7 +10,7 @@ import {api} from './api';
  * Sends the phone's changes and takes back the account's list. As a query it runs once at a
  * time, and again on reconnecting and on returning to the app. Each request is safe to repeat.
  */
-export const {syncFavourites, getRetiredProduct} = api.injectEndpoints({
+export const {syncFavourites} = api.injectEndpoints({
   endpoints: build => ({
     syncFavourites: build.query({
       async queryFn(_, {getState, dispatch}, __, baseQuery) {
@@ -40,10 +40,6 @@ export const {syncFavourites, getRetiredProduct} = api.injectEndpoints({
         dispatch(favouritesSynced({sentIds, serverIds}));
         return {data: serverIds.length};
       },
-    }),
-    getRetiredProduct: build.query({
-      query: id => `/products/${encodeURIComponent(id)}`,
-      extraOptions: {saved: 'public'},
     }),
   }),
 }).endpoints;

@@ -3,7 +3,7 @@ import {Photo} from '../../components/Photo';
 import {Card} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useLocale} from '../../i18n/useLocale';
-import {getRetiredProduct} from '../../queries/favourites';
+import {getProduct} from '../../queries/catalogue';
 import {useRead} from '../../queries/useRead';
 import {radii, space} from '../../theme';
 import {RemoveButton} from './RemoveButton';
@@ -11,7 +11,7 @@ import {RemoveButton} from './RemoveButton';
 /** A favourite that has left the catalogue. It is kept, since staff may switch it back on. */
 export function RetiredFavourite({id}) {
   const {t, nameOf} = useLocale();
-  const {data: product} = useRead(getRetiredProduct, id);
+  const {data: product} = useRead(getProduct, id);
   const name = product ? nameOf(product) : t('favourites.unknown');
   return (
     <Card style={styles.row}>

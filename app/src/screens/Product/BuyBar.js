@@ -1,0 +1,29 @@
+import {Button} from '../../components/Button';
+import {ActionBar} from '../../components/Screen';
+import {useAddToCart} from '../../features/cart/useAddToCart';
+import {useLocale} from '../../i18n/useLocale';
+
+export function BuyBar({product, size}) {
+  const {t, money} = useLocale();
+  const addToCart = useAddToCart();
+  return (
+    <ActionBar>
+      <Button
+        title={
+          product.active
+            ? t('common.addToCartFor', {price: money(size.priceEGP)})
+            : t('refusals.product_unavailable')
+        }
+        disabled={!product.active}
+        onPress={() =>
+          addToCart({
+            type: 'product',
+            refId: product.id,
+            sizeMl: size.ml,
+            unitPriceEGP: size.priceEGP,
+          })
+        }
+      />
+    </ActionBar>
+  );
+}
