@@ -1,24 +1,19 @@
 import {api, paged} from './api';
 
-const PAGE_SIZE = 5;
-
-const reviewsUrl = productId =>
-  `/products/${encodeURIComponent(productId)}/reviews`;
+const reviewsOf = id => `/products/${encodeURIComponent(id)}/reviews`;
 
 export const {getReviews, getOwnReview, writeReview} = api.injectEndpoints({
   endpoints: build => ({
     getReviews: build.infiniteQuery({
-      ...paged(productId => ({
-        url: reviewsUrl(productId),
-        params: {limit: PAGE_SIZE},
-      })),
+      ...paged(productId => ({url: reviewsOf(productId)})),
       extraOptions: {saved: 'public'},
       providesTags: ['Reviews'],
     }),
     getOwnReview: build.query({
-      query: productId => `${reviewsUrl(productId)}/mine`,
+      query: productId => `${reviewsOf(productId)}/mine`,
       extraOptions: {saved: 'private'},
-      providesTags: ['Reviews'],
+      // A delivery is what earns the right to review.
+      providesTags: ['Reviews', 'Orders'],
     }),
     writeReview: build.mutation({
       query: data => ({url: '/reviews', method: 'POST', data}),

@@ -6,23 +6,22 @@ import {useLocale} from '../../i18n/useLocale';
 export function BuyBar({product, size}) {
   const {t, money} = useLocale();
   const addToCart = useAddToCart();
+  const item = {
+    type: 'product',
+    refId: product.id,
+    sizeMl: size.ml,
+    unitPriceEGP: size.priceEGP,
+  };
   return (
     <ActionBar>
       <Button
         title={
           product.active
             ? t('common.addToCartFor', {price: money(size.priceEGP)})
-            : t('refusals.product_unavailable')
+            : t('product.retired')
         }
         disabled={!product.active}
-        onPress={() =>
-          addToCart({
-            type: 'product',
-            refId: product.id,
-            sizeMl: size.ml,
-            unitPriceEGP: size.priceEGP,
-          })
-        }
+        onPress={() => addToCart(item)}
       />
     </ActionBar>
   );

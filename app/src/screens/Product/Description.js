@@ -1,5 +1,5 @@
 import {memo, useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {LinkButton} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {useAppWidth} from '../../components/useAppWidth';
@@ -8,29 +8,29 @@ import {space} from '../../theme';
 import {PageSection} from './PageSection';
 
 const CLAMPED_LINES = 4;
-// Narrower than either typeface's average letter, so the estimate never has too many lines.
-const LETTER_WIDTH = 5.5;
+const AVERAGE_LETTER_WIDTH = 6.5;
 
-/** Estimated rather than measured, so that Read more is there at the first draw and nothing jumps. */
+// Estimated, since measuring would make the page jump. A wrong guess hides
+// nothing: text is clamped only together with its Read more.
 function useIsLong(text) {
-  const {fontScale} = useWindowDimensions();
-  const lettersPerLine =
-    (useAppWidth() - 2 * space.gutter) / (LETTER_WIDTH * fontScale);
+  const lineWidth = useAppWidth() - 2 * space.gutter;
+  const letterWidth = AVERAGE_LETTER_WIDTH * useWindowDimensions().fontScale;
   const lines = text
     .split('\n')
-    .reduce(
-      (sum, line) => sum + Math.max(1, Math.ceil(line.length / lettersPerLine)),
-      0,
-    );
-  return lines > CLAMPED_LINES;
+    .map(({length}) => Math.ceil((length * letterWidth) / lineWidth) || 1)
+    .reduce((sum, count) => sum + count);
+  return lines > CLAMPED_LINES + 1;
 }
 
 export const Description = memo(function Description({product}) {
   const {t, descriptionOf} = useLocale();
-  const text = descriptionOf(product) || product.descriptionAr || '';
+  const text = descriptionOf(product) ?? '';
   const isLong = useIsLong(text);
-  const [isOpen, setIsOpen] = useState(false);
-  return text ? (
+  const [isOpen, setOpen] = useState(false);
+  if (!text) {
+    return null;
+  }
+  return (
     <PageSection title={t('product.about')}>
       <View>
         <Text
@@ -43,10 +43,13 @@ export const Description = memo(function Description({product}) {
           <LinkButton
             title={t(isOpen ? 'product.readLess' : 'product.readMore')}
             aria-expanded={isOpen}
-            onPress={() => setIsOpen(!isOpen)}
+            onPress={() => setOpen(!isOpen)}
+            style={styles.more}
           />
         ) : null}
       </View>
     </PageSection>
-  ) : null;
+  );
 });
+
+const styles = StyleSheet.create({more: {marginBottom: -space.md}});

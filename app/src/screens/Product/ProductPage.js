@@ -1,114 +1,124 @@
 import {productLayers} from '@fragrance-shop/rules';
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
-import {FlatList} from 'react-native';
-import {useLocale} from '../../i18n/useLocale';
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {useCatalogue} from '../../queries/catalogue';
+import {space} from '../../theme';
 import {BuyBar} from './BuyBar';
 import {Description} from './Description';
 import {NoteSheet} from './notes/NoteSheet';
-import {Notes} from './notes/Notes';
+import {NotesByLayer} from './notes/NotesByLayer';
+import {Unfolding} from './notes/Unfolding';
 import {Overview} from './overview/Overview';
-import {usePhotoHeight} from './overview/PhotoCarousel';
+import {PhotoCarousel, usePhotoHeight} from './overview/PhotoCarousel';
 import {Promises} from './Promises';
 import {Reviews} from './reviews/Reviews';
-import {SampleOffer} from './SampleOffer';
-import {SmellsLike} from './SmellsLike';
-import {Unfolding} from './Unfolding';
+import {ReviewsSheet} from './reviews/ReviewsSheet';
+import {SimilarScents} from './SimilarScents';
+import {useScrolledTitle} from './useScrolledTitle';
 
-const SECTIONS = [
-  'overview',
+const FIRST_SCREEN = ['photos', 'overview'];
+const ALL_SECTIONS = [
+  ...FIRST_SCREEN,
   'unfolding',
   'notes',
   'description',
-  'sample',
-  'smellsLike',
+  'similar',
   'reviews',
   'promises',
 ];
-const NAME_BELOW_PHOTO = 56;
-const VIEWABILITY = {itemVisiblePercentThreshold: 30};
+const ANY_PART_VISIBLE = {itemVisiblePercentThreshold: 1};
 
-const middleOf = sizes => sizes[Math.floor((sizes.length - 1) / 2)];
-
-/** Moves the product's name into the header once it has scrolled away. Returns the scroll handler. */
-function useNameInHeader(name) {
-  const navigation = useNavigation();
-  const nameEndsAt = usePhotoHeight() + NAME_BELOW_PHOTO;
-  const [isPast, setIsPast] = useState(false);
-  useLayoutEffect(
-    () => navigation.setOptions({title: name, headerTitle: isPast ? name : ''}),
-    [navigation, name, isPast],
-  );
-  return ({nativeEvent}) => setIsPast(nativeEvent.contentOffset.y > nameEndsAt);
+/** The middle size until one is chosen, and again if staff remove the chosen one. */
+function useChosenSize({sizes}) {
+  const [chosenMl, chooseMl] = useState(null);
+  const size =
+    sizes.find(({ml}) => ml === chosenMl) ??
+    sizes[Math.floor((sizes.length - 1) / 2)];
+  return [size, chooseMl];
 }
 
 export function ProductPage({product}) {
-  const {nameOf} = useLocale();
   const {notesById} = useCatalogue();
   const layers = useMemo(
     () => productLayers(product, notesById),
     [product, notesById],
   );
-  const list = useRef(null);
-  const onScroll = useNameInHeader(nameOf(product));
-  const [wantedMl, setWantedMl] = useState(null);
+  const [size, chooseMl] = useChosenSize(product);
   const [openNote, setOpenNote] = useState(null);
-  const [showsPyramid, setShowsPyramid] = useState(false);
-  const size =
-    product.sizes.find(({ml}) => ml === wantedMl) ?? middleOf(product.sizes);
+  const [areReviewsOpen, setReviewsOpen] = useState(false);
+  const openReviews = useCallback(() => setReviewsOpen(true), []);
+  const onScroll = useScrolledTitle(product, usePhotoHeight());
 
-  const showReviews = useCallback(
-    () => list.current.scrollToIndex({index: SECTIONS.indexOf('reviews')}),
-    [],
-  );
+  const isFocused = useIsFocused();
+  const [isPyramidInView, setPyramidInView] = useState(true);
   const onViewableItemsChanged = useCallback(
     ({viewableItems}) =>
-      setShowsPyramid(viewableItems.some(({item}) => item === 'unfolding')),
+      setPyramidInView(viewableItems.some(({item}) => item === 'unfolding')),
     [],
   );
 
-  // Each section is memoised, so a change of size or a scroll redraws only its own.
-  const scent = {product, layers};
+  // The first screen is drawn at once; the rest follows without blocking a tap.
+  const sectionNames = useDeferredValue(ALL_SECTIONS, FIRST_SCREEN);
   const sections = {
+    photos: <PhotoCarousel product={product} />,
     overview: (
       <Overview
-        {...scent}
+        product={product}
+        layers={layers}
         size={size}
-        onSize={setWantedMl}
-        onReviews={showReviews}
+        onChooseMl={chooseMl}
+        onOpenReviews={openReviews}
       />
     ),
     unfolding: (
-      <Unfolding {...scent} isOnScreen={showsPyramid} onNote={setOpenNote} />
+      <Unfolding
+        layers={layers}
+        hours={product.longevityHours}
+        paused={!isFocused || !isPyramidInView}
+        onNotePress={setOpenNote}
+      />
     ),
-    notes: <Notes {...scent} onNote={setOpenNote} />,
+    notes: (
+      <NotesByLayer
+        layers={layers}
+        hours={product.longevityHours}
+        onNotePress={setOpenNote}
+      />
+    ),
     description: <Description product={product} />,
-    sample: <SampleOffer product={product} />,
-    smellsLike: <SmellsLike {...scent} />,
-    reviews: <Reviews product={product} />,
+    similar: <SimilarScents productId={product.id} layers={layers} />,
+    reviews: <Reviews productId={product.id} onOpenAll={openReviews} />,
     promises: <Promises product={product} />,
   };
 
   return (
-    <>
+    <View style={styles.page}>
       <FlatList
-        ref={list}
-        data={SECTIONS}
+        data={sectionNames}
         keyExtractor={name => name}
         renderItem={({item}) => sections[item]}
-        initialNumToRender={1}
-        maxToRenderPerBatch={1}
-        viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={onViewableItemsChanged}
         onScroll={onScroll}
         scrollEventThrottle={50}
-        onScrollToIndexFailed={() => list.current.scrollToEnd()}
+        viewabilityConfig={ANY_PART_VISIBLE}
+        onViewableItemsChanged={onViewableItemsChanged}
+        contentContainerStyle={styles.content}
       />
       <BuyBar product={product} size={size} />
       {openNote ? (
         <NoteSheet note={openNote} onClose={() => setOpenNote(null)} />
       ) : null}
-    </>
+      {areReviewsOpen ? (
+        <ReviewsSheet
+          productId={product.id}
+          onClose={() => setReviewsOpen(false)}
+        />
+      ) : null}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  content: {paddingBottom: space.xl},
+});

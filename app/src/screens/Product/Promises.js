@@ -5,23 +5,22 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useSupport} from '../../features/support/useSupport';
 import {useLocale} from '../../i18n/useLocale';
-import {colors, space} from '../../theme';
+import {colors, radii, space} from '../../theme';
 
 function Pledge({icon, text, onPress}) {
-  const content = (
-    <>
-      <Icon name={icon} size={32} color="teal" />
-      <Text variant="small" color={onPress ? 'teal' : 'prose'} center>
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame style={styles.pledge} {...(onPress && {label: text, onPress})}>
+      <Icon name={icon} size={28} color="teal" />
+      <Text
+        variant="caption"
+        weight="medium"
+        color={onPress ? 'teal' : 'prose'}
+        maxFontSizeMultiplier={1.3}
+        center>
         {text}
       </Text>
-    </>
-  );
-  return onPress ? (
-    <Touchable label={text} onPress={onPress} style={styles.pledge}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.pledge}>{content}</View>
+    </Frame>
   );
 }
 
@@ -29,7 +28,7 @@ export const Promises = memo(function Promises({product}) {
   const {t, nameOf} = useLocale();
   const openSupport = useSupport();
   return (
-    <View style={styles.band}>
+    <View style={styles.strip}>
       <Pledge icon="cash" text={t('product.promise.cash')} />
       <Pledge icon="truck-outline" text={t('product.promise.delivery')} />
       <Pledge
@@ -44,12 +43,14 @@ export const Promises = memo(function Promises({product}) {
 });
 
 const styles = StyleSheet.create({
-  band: {
+  strip: {
     flexDirection: 'row',
     gap: space.sm,
+    marginHorizontal: space.gutter,
     marginTop: space.xl,
     paddingHorizontal: space.sm,
-    paddingVertical: space.lg,
+    paddingVertical: space.gutter,
+    borderRadius: radii.control,
     backgroundColor: colors.band,
   },
   pledge: {flex: 1, alignItems: 'center', gap: space.xs},

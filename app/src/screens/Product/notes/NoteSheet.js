@@ -13,7 +13,7 @@ import {openTab} from '../../../services/navigator';
 const WEIGHT_ICONS = {
   light: 'feather',
   medium: 'scale-balance',
-  heavy: 'anchor',
+  heavy: 'weight',
 };
 
 export function NoteSheet({note, onClose}) {
@@ -22,13 +22,21 @@ export function NoteSheet({note, onClose}) {
   const count = withNote(useCatalogue().products, note.id).length;
   const smell = descriptionOf(note);
   const weight = weightClass(note);
+
+  function showFragrances() {
+    onClose();
+    openTab('Catalogue', {note: note.id});
+  }
+
   return (
     <Sheet
       visible
-      onClose={onClose}
-      leading={<NoteMark note={note} size={56} />}
       title={nameOf(note)}
-      subtitle={`${t(`common.accord.${note.accord}`)} · ${t(`product.note.usually.${note.layer}`)}`}>
+      subtitle={t(`product.note.usually.${note.layer}`, {
+        accord: t(`common.accord.${note.accord}`),
+      })}
+      leading={<NoteMark note={note} size={56} />}
+      onClose={onClose}>
       {smell ? (
         <Text variant="large" color="prose" ownWords>
           {smell}
@@ -41,11 +49,8 @@ export function NoteSheet({note, onClose}) {
       {count > 0 ? (
         <Button
           kind="outline"
-          title={t('product.note.seeAll', {count, note: noteName(note)})}
-          onPress={() => {
-            onClose();
-            openTab('Catalogue', {note: note.id});
-          }}
+          title={t('product.note.see', {count, note: noteName(note)})}
+          onPress={showFragrances}
         />
       ) : null}
     </Sheet>

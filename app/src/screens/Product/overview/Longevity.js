@@ -5,43 +5,41 @@ import {Text} from '../../../components/Text';
 import {useLocale} from '../../../i18n/useLocale';
 import {colors, radii, space} from '../../../theme';
 
+const METER_HOURS = Array.from({length: 12}, (_, index) => index + 1);
 const SPRAY_HOUR = 8;
-const METER_HOURS = 12;
 
-function clockSentence(hours, {t, clock}) {
+function clockLine(hours, {t, clock}) {
   const endHour = SPRAY_HOUR + hours;
+  const times = {start: clock(SPRAY_HOUR), end: clock(endHour % 24)};
   const ending =
     {12: 'noon', 24: 'midnight'}[endHour] ??
     (endHour > 24 ? 'nextDay' : 'sameDay');
-  return t(`product.clock.${ending}`, {
-    from: clock(SPRAY_HOUR),
-    to: clock(endHour % 24),
-  });
+  return t(`product.until.${ending}`, times);
 }
 
 export function Longevity({hours}) {
   const locale = useLocale();
   const {t} = locale;
   return (
-    <Card tinted accessible style={styles.card}>
+    <Card tinted style={styles.card}>
       <View style={styles.head}>
         <Text variant="label" weight="bold">
           {t('product.lasts', {count: hours})}
         </Text>
-        <Text variant="small" weight="medium" color="teal">
+        <Text variant="label" color="teal">
           {t(`common.band.${longevityBand(hours)}`)}
         </Text>
       </View>
       <View aria-hidden style={styles.meter}>
-        {Array.from({length: Math.max(METER_HOURS, hours)}, (_, hour) => (
+        {METER_HOURS.map(hour => (
           <View
             key={hour}
-            style={[styles.hour, hour < hours && styles.lasting]}
+            style={[styles.hour, hour <= hours && styles.wornHour]}
           />
         ))}
       </View>
       <Text variant="small" color="muted">
-        {clockSentence(hours, locale)}
+        {clockLine(hours, locale)}
       </Text>
     </Card>
   );
@@ -52,7 +50,6 @@ const styles = StyleSheet.create({
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
@@ -63,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.tealTrack,
   },
-  lasting: {backgroundColor: colors.teal},
+  wornHour: {backgroundColor: colors.teal},
 });

@@ -5,22 +5,20 @@ import {useLocale} from '../../../i18n/useLocale';
 import {colors, radii, space} from '../../../theme';
 import {Stars} from './Stars';
 
-const BEST_FIRST = [5, 4, 3, 2, 1];
-
-function SpreadLine({stars, count, total}) {
+function SpreadRow({stars, count, total}) {
   const {t, number} = useLocale();
+  const label = t('reviews.spread', {
+    stars: t('reviews.stars', {count: stars}),
+    reviews: t('reviews.count', {count}),
+  });
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('reviews.spread', {stars, total: count})}
-      style={styles.line}>
-      <Text variant="caption" color="muted" style={styles.digit}>
+    <View accessible role="img" aria-label={label} style={styles.row}>
+      <Text variant="caption" color="muted" center style={styles.digit}>
         {stars}
       </Text>
-      <Icon name="star" size={12} color="fieldBorder" />
+      <Icon name="star" size={12} color="hint" />
       <View style={styles.track}>
-        <View style={[styles.share, {width: `${(100 * count) / total}%`}]} />
+        <View style={[styles.fill, {width: `${(100 * count) / total}%`}]} />
       </View>
       <Text variant="caption" color="muted" style={styles.count}>
         {number(count)}
@@ -31,18 +29,19 @@ function SpreadLine({stars, count, total}) {
 
 export function RatingSummary({summary: {ratingAvg, ratingCount, starCounts}}) {
   const {t} = useLocale();
+  const rating = ratingAvg.toFixed(1);
   return (
     <View style={styles.summary}>
       <View style={styles.average}>
-        <Text variant="display">{ratingAvg.toFixed(1)}</Text>
-        <Stars rating={ratingAvg} size={20} />
+        <Text variant="display">{rating}</Text>
+        <Stars rating={rating} size={20} />
         <Text variant="small" color="muted">
           {t('reviews.count', {count: ratingCount})}
         </Text>
       </View>
       <View style={styles.spread}>
-        {BEST_FIRST.map(stars => (
-          <SpreadLine
+        {[5, 4, 3, 2, 1].map(stars => (
+          <SpreadRow
             key={stars}
             stars={stars}
             count={starCounts[stars - 1]}
@@ -55,21 +54,18 @@ export function RatingSummary({summary: {ratingAvg, ratingCount, starCounts}}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: space.xl},
-  average: {gap: 2},
-  spread: {flex: 1},
-  line: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
-  digit: {minWidth: 8},
+  summary: {flexDirection: 'row', alignItems: 'center', gap: space.lg},
+  average: {alignItems: 'center', gap: 2},
+  spread: {flex: 1, gap: 2},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  digit: {minWidth: 10},
+  count: {minWidth: 22},
   track: {
     flex: 1,
     height: 6,
+    marginHorizontal: 6,
     borderRadius: radii.round,
     backgroundColor: colors.divider,
   },
-  share: {
-    height: 6,
-    borderRadius: radii.round,
-    backgroundColor: colors.tealMid,
-  },
-  count: {minWidth: 24},
+  fill: {height: 6, borderRadius: radii.round, backgroundColor: colors.tealMid},
 });

@@ -4,39 +4,40 @@ import {useLocale} from '../../../i18n/useLocale';
 import {colors, space} from '../../../theme';
 import {Stars} from './Stars';
 
-export function Review({
-  review: {rating, text, authorName, createdAt},
-  children,
-}) {
+export function Review({review, author = review.authorName}) {
   const {t, date} = useLocale();
   return (
     <View style={styles.review}>
       <View style={styles.head}>
-        <Stars rating={rating} size={16} />
-        <Text variant="label" ownWords numberOfLines={1} style={styles.author}>
-          {authorName ?? t('reviews.anonymous')}
+        <Stars rating={review.rating} size={16} />
+        <Text variant="label" numberOfLines={1} ownWords style={styles.author}>
+          {author ?? t('reviews.anonymous')}
         </Text>
         <Text variant="caption" color="muted">
-          {date(createdAt)}
+          {date(review.createdAt)}
         </Text>
       </View>
-      {text ? (
+      {review.text ? (
         <Text color="prose" ownWords>
-          {text}
+          {review.text}
         </Text>
       ) : null}
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   review: {
-    gap: 6,
+    gap: space.xs,
     paddingTop: space.md,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  head: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  author: {flex: 1},
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  author: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -2,60 +2,56 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from '../../../components/Button';
-import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
-import {MorePages} from '../../../components/PagedList';
-import {Text} from '../../../components/Text';
 import {useLocale} from '../../../i18n/useLocale';
 import {getOwnReview, getReviews} from '../../../queries/reviews';
 import {usePagedRead, useRead} from '../../../queries/useRead';
 import {selectUser} from '../../../store/account';
 import {PageSection} from '../PageSection';
-import {RatingSummary} from './RatingSummary';
+import {PublishedReviews} from './PublishedReviews';
 import {Review} from './Review';
 
+const SHOWN_ON_THE_PAGE = 3;
+
+/** A buyer's way to write a review, or theirs while nobody else can see it. */
 function OwnReview({productId}) {
   const {t} = useLocale();
   const navigation = useNavigation();
   const {canReview, review} = useRead(getOwnReview, productId).data ?? {};
-  if (review?.status === 'pending') {
+  if (canReview) {
     return (
-      <Review review={review}>
-        <Notice icon="clock-outline" text={t('reviews.pending')} />
-      </Review>
+      <Button
+        kind="outline"
+        icon="pencil-outline"
+        title={t('reviews.write')}
+        onPress={() => navigation.navigate('WriteReview', {id: productId})}
+      />
     );
   }
-  return canReview ? (
-    <Button
-      kind="outline"
-      icon="pencil-outline"
-      title={t('reviews.write')}
-      onPress={() => navigation.navigate('WriteReview', {id: productId})}
-    />
+  return review && review.status !== 'published' ? (
+    <>
+      <Review review={review} author={t('reviews.you')} />
+      <Notice text={t(`reviews.status.${review.status}`)} />
+    </>
   ) : null;
 }
 
-export const Reviews = memo(function Reviews({product}) {
+export const Reviews = memo(function Reviews({productId, onOpenAll}) {
   const {t} = useLocale();
-  const userId = useSelector(state => selectUser(state)?.id);
-  const read = usePagedRead(getReviews, product.id);
-  // The catalogue already says when there are none, which also serves offline.
-  const known = read.data ?? (product.ratingCount === 0 ? [] : undefined);
+  const user = useSelector(selectUser);
+  const read = usePagedRead(getReviews, productId);
+  const total = read.firstPage?.summary.ratingCount ?? 0;
   return (
     <PageSection title={t('reviews.title')}>
-      {known?.length > 0 ? (
-        <RatingSummary summary={read.firstPage.summary} />
+      <PublishedReviews read={read} limit={SHOWN_ON_THE_PAGE} />
+      {total > SHOWN_ON_THE_PAGE ? (
+        <Button
+          kind="outline"
+          title={t('reviews.seeAll', {total})}
+          onPress={onOpenAll}
+        />
       ) : null}
-      {known?.length === 0 ? (
-        <Text color="secondary">{t('reviews.none')}</Text>
-      ) : null}
-      {userId ? <OwnReview key={userId} productId={product.id} /> : null}
-      <Loaded read={{...read, data: known}}>
-        {reviews =>
-          reviews.map(review => <Review key={review.id} review={review} />)
-        }
-      </Loaded>
-      <MorePages read={read} />
+      {user ? <OwnReview productId={productId} /> : null}
     </PageSection>
   );
 });

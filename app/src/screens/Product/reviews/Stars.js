@@ -2,31 +2,35 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {useLocale} from '../../../i18n/useLocale';
 
-const STARS = [1, 2, 3, 4, 5];
+function starIcon(filled) {
+  if (filled >= 0.75) {
+    return 'star';
+  }
+  return filled >= 0.25 ? 'star-half-full' : 'star-outline';
+}
 
 export function Stars({rating, size}) {
-  const {t} = useLocale();
-  const row = color =>
-    STARS.map(star => (
-      <Icon key={star} name="star" size={size} color={color} />
-    ));
+  const {t, isRtl} = useLocale();
   return (
     <View
       accessible
       role="img"
-      aria-label={t('common.rated', {rating: Number(rating.toFixed(1))})}
-      style={styles.stars}>
-      {row('border')}
-      <View style={[styles.filled, {width: rating * size}]}>
-        <View style={[styles.stars, {width: STARS.length * size}]}>
-          {row('tealMid')}
-        </View>
-      </View>
+      aria-label={t('common.rated', {rating})}
+      style={styles.row}>
+      {[0, 1, 2, 3, 4].map(before => (
+        <Icon
+          key={before}
+          name={starIcon(rating - before)}
+          size={size}
+          color="tealMid"
+          style={isRtl ? styles.mirrored : undefined}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stars: {flexDirection: 'row', alignSelf: 'flex-start'},
-  filled: {position: 'absolute', start: 0, overflow: 'hidden'},
+  row: {flexDirection: 'row'},
+  mirrored: {transform: [{scaleX: -1}]},
 });
