@@ -49,7 +49,7 @@ function matching(orders, search) {
   if (phone.success) {
     return orders.where('phone', '=', phone.data);
   }
-  const number = /^#? ?(\d{1,9})$/.exec(westernDigits(search))?.[1];
+  const number = /^#? ?(\d{1,9})$/.exec(westernDigits(cleanText(search)))?.[1];
   if (!number) {
     throw new Refusal('order_search_invalid', 'q');
   }
@@ -58,7 +58,7 @@ function matching(orders, search) {
 
 /** Open orders come oldest first, as they are worked on. A search looks in every status. */
 export async function readBoard(db, {status, q = '', ...page}) {
-  const search = cleanText(q);
+  const search = q.trim();
   let orders = allOrders(db);
   if (search) {
     orders = matching(orders, search);
