@@ -101,7 +101,7 @@ export const ProductCard = memo(function ProductCard({
             {lines.eyebrow}
           </Text>
         </View>
-        <Text variant="caption" color="muted" numberOfLines={2}>
+        <Text variant="caption" color="muted" numberOfLines={detail ? 4 : 2}>
           {lines.detail}
         </Text>
         <View style={styles.hours}>

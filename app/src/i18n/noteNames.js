@@ -6,7 +6,7 @@ const PROPER_WORDS = new Set(
   `African Amalfi American Assam Atlas Aswan Bourbon Calabria Ceylon Damascus
    Dutch Earl Egypt English Fayoum Florentine French Grasse Greek Grey Guatemalan
    Haiti Himalayan Java Kashmir Madagascar Mai May Mediterranean Mexican Moroccan
-   Mysore Nile Omani Paraguayan Peru Provence Siam Sichuan Sinai Siwa Somali
+   Mysore Nile Omani Paraguayan Peru Provence Rangoon Siam Sichuan Sinai Siwa Somali
    Spanish Taif Texas Thai Tolu Turkish Tuscan Venezuelan Virginia Yemeni`.split(
     /\s+/,
   ),

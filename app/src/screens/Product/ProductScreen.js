@@ -2,8 +2,11 @@ import {useSelector} from 'react-redux';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {useLocale} from '../../i18n/useLocale';
-import {useCatalogue, useCatalogueRead} from '../../queries/catalogue';
-import {getProduct} from '../../queries/product';
+import {
+  getProduct,
+  useCatalogue,
+  useCatalogueRead,
+} from '../../queries/catalogue';
 import {useRead} from '../../queries/useRead';
 import {openTab} from '../../services/navigator';
 import {selectRepliesRestored} from '../../store/replies';

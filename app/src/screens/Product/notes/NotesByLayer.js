@@ -5,7 +5,6 @@ import {Chip, ChipRow} from '../../../components/Chip';
 import {NoteMark} from '../../../components/notes/NoteMark';
 import {Span, Text} from '../../../components/Text';
 import {useLocale} from '../../../i18n/useLocale';
-import {space} from '../../../theme';
 import {PageSection} from '../PageSection';
 
 const MOST_UNFOLDED = 9;
