@@ -1,8 +1,35 @@
 import {CONTROL_ROLES} from './controls.js';
 
 const WAIT_MS = 20_000;
-// Longer than the app takes to store a change, so that closing it loses nothing.
 const SETTLE_MS = 150;
+
+/** Queues behind the app's writes, each a few transactions long, so that a relaunch loses none. */
+async function awaitStorage() {
+  const database = await new Promise(resolve => {
+    indexedDB.open('fragrance-shop').onsuccess = ({target}) =>
+      resolve(target.result);
+  });
+  for (let turn = 0; turn < 8; turn += 1) {
+    await new Promise(resolve => {
+      const stores = database.objectStoreNames;
+      database.transaction(stores, 'readwrite').oncomplete = resolve;
+    });
+  }
+}
+
+/** Lets a relaunch wait until the app has stored its last change, however slow the machine. */
+function countOpenTransactions() {
+  const {transaction} = IDBDatabase.prototype;
+  window.openTransactions = 0;
+  IDBDatabase.prototype.transaction = function counted(...args) {
+    const opened = transaction.apply(this, args);
+    window.openTransactions += 1;
+    for (const end of ['complete', 'abort']) {
+      opened.addEventListener(end, () => (window.openTransactions -= 1));
+    }
+    return opened;
+  };
+}
 
 /** The journeys' phone, in Chromium. app/src/testing/jestPhone.js is its twin. */
 export async function chromiumPhone(browser, shop, options = {}) {
@@ -28,6 +55,7 @@ export async function chromiumPhone(browser, shop, options = {}) {
     window.openedLinks = [];
     window.open = url => window.openedLinks.push(url);
   });
+  await page.addInitScript(countOpenTransactions);
 
   const shown = locator =>
     locator
@@ -63,7 +91,10 @@ export async function chromiumPhone(browser, shop, options = {}) {
 
   const steps = {
     async open(path = '/') {
-      await page.waitForTimeout(SETTLE_MS);
+      if (page.url().startsWith(shop.url)) {
+        await page.waitForTimeout(SETTLE_MS);
+        await page.evaluate(awaitStorage);
+      }
       await page.goto(`${shop.url}/app${path}`);
       await page.getByRole('button').first().waitFor();
     },
