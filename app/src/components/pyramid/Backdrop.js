@@ -5,16 +5,14 @@ import Svg, {Circle, Defs} from 'react-native-svg';
 import {gradient, usePaintNames} from './paint';
 import {GROUND_SHADOW, glowOf} from './palette';
 
-const FALL_OFF = [
-  [0, 1],
-  [0.35, 0.82],
-  [0.6, 0.42],
-  [0.82, 0.11],
-  [1, 0],
-];
+// A bell curve, so that no ring shows where it ends.
+const FALL_OFF = [0, 0.15, 0.3, 0.45, 0.6, 0.75, 0.9, 1].map(at => [
+  at,
+  (1 - at * at) ** 2.5,
+]);
 
 /** An ellipse that fades to nothing: the phones have no dependable blur. */
-export function Haze({x, y, rx, ry, color, opacity}) {
+function Haze({x, y, rx, ry, color, opacity}) {
   const {idOf, paint} = usePaintNames();
   const stops = FALL_OFF.map(([at, share]) => [at, color, opacity * share]);
   return (
@@ -33,22 +31,19 @@ export function GroundShadow({fit: {x, y, scale}}) {
   return (
     <Haze
       x={x}
-      y={y + 0.055 * scale}
-      rx={0.64 * scale}
-      ry={0.175 * scale}
+      y={y + 0.075 * scale}
+      rx={0.76 * scale}
+      ry={0.2 * scale}
       color={GROUND_SHADOW}
-      opacity={0.5}
+      opacity={0.62}
     />
   );
 }
 
 /** The glow and the shadow, in an Svg of their own so that a turn never repaints them. */
-export const Backdrop = memo(function Backdrop({
-  width,
-  height,
-  fit,
-  character,
-}) {
+export const Backdrop = memo(function Backdrop({width, stage, character}) {
+  const {height} = stage;
+  const fit = {...stage.fit, x: stage.canvasX + stage.fit.x};
   const y = fit.y - 0.42 * fit.scale;
   const place = {width, height, style: StyleSheet.absoluteFill};
   return (
@@ -58,10 +53,10 @@ export const Backdrop = memo(function Backdrop({
           <Haze
             x={fit.x}
             y={y}
-            rx={Math.min(fit.x, width - fit.x)}
+            rx={Math.min(0.95 * fit.scale, Math.max(fit.x, width - fit.x))}
             ry={Math.min(y, height - y, 0.8 * fit.scale)}
             color={glowOf(character)}
-            opacity={character ? 0.8 : 1}
+            opacity={character ? 0.72 : 1}
           />
         </Svg>
       </Animated.View>

@@ -1,17 +1,12 @@
 import {memo} from 'react';
-import Animated, {
-  useAnimatedProps,
-  useDerivedValue,
-} from 'react-native-reanimated';
-import Svg, {G, Path} from 'react-native-svg';
+import {useAnimatedProps, useDerivedValue} from 'react-native-reanimated';
+import Svg, {G} from 'react-native-svg';
 import {colors} from '../../theme';
+import {AnimatedPath} from './AnimatedPath';
 import {frameOf} from './geometry/frame';
 import {mix} from './geometry/polygons';
 import {streamPath} from './geometry/pour';
 import {Glass} from './Glass';
-
-// Only a Path's `d` and opacity animate on both phones and on the web.
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const FADED_BAND = 0.14;
 

@@ -67,7 +67,6 @@ function paintsOf(idOf, fit, bands, tint) {
 /**
  * The paint of every shape in a frame, from the back to the front. `shape(name,
  * fill)` draws one of them, so the live and the still pyramid share this.
- * Paint sits on groups: the web rewrites all of a path's own props each frame.
  */
 export function Glass({fit, bands, family, shape}) {
   const {idOf, paint} = usePaintNames();

@@ -78,8 +78,12 @@ export const Pyramid = memo(function Pyramid({
   const {drawn, contents} = usePour(bands, stage.rows, activeLayer);
 
   function onTap({x, y}, poseThen) {
-    const canvasX = locale.isRtl ? x - (width - stage.canvasWidth) : x;
-    const hit = hitAt({x: canvasX, y}, poseThen, stage, contentsOf(bands));
+    const hit = hitAt(
+      {x: x - stage.canvasX, y},
+      poseThen,
+      stage,
+      contentsOf(bands),
+    );
     const band = bands.find(({key}) => key === hit?.key);
     if (hit) {
       onLayerPress?.(LAYERS[hit.tier]);
@@ -101,18 +105,16 @@ export const Pyramid = memo(function Pyramid({
         collapsable={false}
         onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
         style={styles.stage}>
-        <View style={[styles.untouched, canvas]}>
-          <Backdrop {...canvas} fit={stage.fit} character={character} />
-          <View>
-            <Drawing
-              {...canvas}
-              {...{family, pose, contents, presence}}
-              fit={stage.fit}
-              bands={drawn}
-              hasStreams={Boolean(onLayerPress)}
-            />
-          </View>
-          <View style={[styles.foot, {height: footHeight}]}>{foot}</View>
+        <Backdrop width={width} stage={stage} character={character} />
+        <View style={styles.untouched}>
+          <Drawing
+            {...canvas}
+            {...{family, pose, contents, presence}}
+            fit={stage.fit}
+            bands={drawn}
+            hasStreams={Boolean(onLayerPress)}
+          />
+          <View style={[styles.foot, {top: stage.footY}]}>{foot}</View>
         </View>
         <Labels rows={stage.rows} contents={contents} presence={presence} />
       </View>
@@ -123,5 +125,5 @@ export const Pyramid = memo(function Pyramid({
 const styles = StyleSheet.create({
   stage: {flexDirection: 'row', alignSelf: 'stretch', overflow: 'hidden'},
   untouched: {pointerEvents: 'none'},
-  foot: {position: 'absolute', start: 0, end: 0, bottom: 0},
+  foot: {position: 'absolute', start: 0, end: 0},
 });

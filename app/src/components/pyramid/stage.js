@@ -71,5 +71,12 @@ export function stageFor(box, scent) {
     labelsX: mirrored(canvasWidth - space.xs),
   };
   const rows = placeRows(labels.rows, scent.bands, fit, height);
-  return {canvasWidth, height, fit, rows};
+  return {
+    canvasX: isRtl ? width - canvasWidth : 0,
+    canvasWidth,
+    height,
+    footY: fit.y + REACH.below * fit.scale,
+    fit,
+    rows,
+  };
 }

@@ -9,6 +9,12 @@ import {useLocale} from '../../i18n/useLocale';
 import {space} from '../../theme';
 
 const MARK_SIZE = 32;
+const FLAGGED = {name: 'close-circle', color: 'burgundy'};
+const STATES = {
+  chosen: {name: 'check-circle', color: 'teal'},
+  checkbox: {name: 'plus', color: 'teal'},
+  radio: {name: 'circle-outline', color: 'fieldBorder'},
+};
 
 /** A tile for a character, a family or a note. `onPress` is given its `value`. */
 export const Option = memo(function Option({
@@ -23,8 +29,7 @@ export const Option = memo(function Option({
   onPress,
 }) {
   const {t} = useLocale();
-  const restingIcon = role === 'checkbox' ? 'plus' : null;
-  const stateIcon = isChosen ? 'check-circle' : restingIcon;
+  const state = isFlagged ? FLAGGED : STATES[isChosen ? 'chosen' : role];
   return (
     <Touchable
       role={role}
@@ -48,13 +53,7 @@ export const Option = memo(function Option({
           </Text>
         ) : null}
       </View>
-      {stateIcon ? (
-        <Icon
-          name={isFlagged ? 'close-circle' : stateIcon}
-          size={20}
-          color={isFlagged ? 'burgundy' : 'teal'}
-        />
-      ) : null}
+      <Icon size={20} {...state} />
     </Touchable>
   );
 });

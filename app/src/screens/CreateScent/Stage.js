@@ -17,7 +17,7 @@ const TALLEST = 300;
 const LEAST_ROOM = 660;
 const LARGEST_TEXT = 1.4;
 const THUMBNAIL = 112;
-const NAME_HEIGHT = 28;
+const NAME_HEIGHT = 24;
 
 /** The pyramid's height, or null when it has to shrink to a thumbnail. */
 function useFullHeight(isTyping) {
@@ -85,7 +85,7 @@ export function Stage({draft, layers, isNamed, corner, ...pyramid}) {
           activeLayer={draft.step === 'notes' ? draft.layer : null}
           isFinished={isNaming && isNamed ? !isTyping : false}
           paused={!isFocused}
-          height={height ? height + (isNaming ? space.gutter : 0) : THUMBNAIL}
+          height={height ? height + (isNaming ? space.md : 0) : THUMBNAIL}
           unlabelled={!height}
           foot={
             height && name ? (
@@ -102,26 +102,23 @@ export function Stage({draft, layers, isNamed, corner, ...pyramid}) {
         </View>
       )}
       {height && !isNaming ? <View style={styles.below}>{status}</View> : null}
-      <View style={height ? styles.startCorner : styles.endCorner}>
-        {corner}
-      </View>
+      <View style={styles.corner}>{corner}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stage: {backgroundColor: colors.band},
-  beside: {flexDirection: 'row', alignItems: 'center', paddingStart: space.xs},
-  thumbnail: {width: THUMBNAIL + space.xs},
-  aside: {flex: 1, paddingStart: space.xs, paddingEnd: sizes.target - space.sm},
+  beside: {flexDirection: 'row', alignItems: 'center', paddingStart: space.sm},
+  thumbnail: {width: THUMBNAIL + space.md},
+  aside: {flex: 1, paddingStart: space.xs, paddingEnd: space.gutter},
   below: {
     minHeight: sizes.target,
     justifyContent: 'center',
     paddingHorizontal: space.gutter,
     paddingBottom: space.xs,
   },
-  startCorner: {position: 'absolute', top: 0, start: space.xs},
-  endCorner: {position: 'absolute', top: 0, end: 0},
+  corner: {position: 'absolute', top: 0, start: 0},
   hint: {flexDirection: 'row', alignItems: 'center', gap: 6},
   hintText: {flex: 1},
   longName: {fontSize: 13},

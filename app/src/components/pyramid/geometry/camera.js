@@ -10,7 +10,7 @@ const LEAN_RANGE = 0.045;
 const QUARTER_TURN = Math.PI / 2;
 
 /** The room that the solid needs around the centre of its base, in any pose. */
-export const REACH = {side: 0.59, above: 0.99, below: 0.22};
+export const REACH = {side: 0.59, above: 1, below: 0.245};
 
 /**
  * Works out once what every point of a frame shares. A pose's `angle` is in

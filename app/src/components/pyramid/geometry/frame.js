@@ -1,10 +1,11 @@
 import {sideNormal} from './camera';
 import {leaderLines} from './leaders';
 import {gleamsOn, shadeOf} from './light';
-import {between, closedPath, openPath, wall} from './polygons';
+import {between, closedPath, mix, openPath, wall} from './polygons';
 import {solidOf} from './solid';
 
 const FULL = 0.999;
+const LOW_SURFACE_SHINE = 0.4;
 
 function joined(items, pathOf) {
   'worklet';
@@ -74,6 +75,7 @@ export function frameOf(pose, fit, contents) {
     // A full top tier ends in a point and has no surface.
     if (tier.level > 0 && (at > 0 || tier.level < FULL)) {
       paths[`surface${at}`] = closedPath(tier.surface);
+      opacities[`surface${at}`] = mix(LOW_SURFACE_SHINE, 1, tier.level ** 3);
     }
   });
 
@@ -92,7 +94,7 @@ export function frameOf(pose, fit, contents) {
     paths.gleam += gleamPath(tiers, side, normal);
     if (unfilled.length > 0) {
       paths[`facet${side}`] = joined(unfilled, tier =>
-        closedPath(wall(tier.lower, tier.upper, corners)),
+        closedPath(wall(tier.waterline, tier.upper, corners)),
       );
       opacities[`facet${side}`] = shadeOf(normal);
     }

@@ -78,6 +78,7 @@ export function solidOf(pose, fit, contents) {
         polygon: shapeOf(rings[at], rings[at + 1], liquidCorners),
       };
     });
+    const level = stack.length > 0 ? stack[stack.length - 1].to : 0;
     const lower = glassRing(camera, floor);
     const upper = glassRing(camera, roof);
     return {
@@ -85,7 +86,8 @@ export function solidOf(pose, fit, contents) {
       upper,
       outline: silhouette(lower, upper, glassCorners),
       bands,
-      level: stack.length > 0 ? stack[stack.length - 1].to : 0,
+      level,
+      waterline: glassRing(camera, mix(floor, roof, level)),
       bed: rings[0],
       surface: rings[rings.length - 1],
     };
