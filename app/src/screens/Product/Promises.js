@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -7,16 +7,21 @@ import {useSupport} from '../../features/support/useSupport';
 import {useLocale} from '../../i18n/useLocale';
 import {colors, radii, space} from '../../theme';
 
+// Enough for the longest word, so that large text wraps the strip instead.
+const PLEDGE_WIDTH = 84;
+
 function Pledge({icon, text, onPress}) {
   const Frame = onPress ? Touchable : View;
+  const flexBasis = PLEDGE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Frame style={styles.pledge} {...(onPress && {label: text, onPress})}>
+    <Frame
+      style={[styles.pledge, {flexBasis}]}
+      {...(onPress && {label: text, onPress})}>
       <Icon name={icon} size={28} color="teal" />
       <Text
         variant="caption"
         weight="medium"
         color={onPress ? 'teal' : 'prose'}
-        maxFontSizeMultiplier={1.3}
         center>
         {text}
       </Text>
@@ -45,6 +50,7 @@ export const Promises = memo(function Promises({product}) {
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.sm,
     marginHorizontal: space.gutter,
     marginTop: space.xl,
@@ -53,5 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.band,
   },
-  pledge: {flex: 1, alignItems: 'center', gap: space.xs},
+  pledge: {flexGrow: 1, alignItems: 'center', gap: space.xs},
 });
