@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {queueWrite} from './commitQueue.js';
 import {Refusal} from './refusal.js';
 
 async function takeWriteLock(db, nowMs) {
@@ -21,7 +22,7 @@ async function takeWriteLock(db, nowMs) {
  */
 export async function write(shop, work) {
   let tx;
-  const result = await shop.db.transaction().execute(async db => {
+  const result = await queueWrite(shop.db, async db => {
     const now = shop.clock();
     const changedAt = await takeWriteLock(db, now.getTime());
     tx = {db, now: now.toISOString(), changedAt, erased: false};
