@@ -1,6 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import {Kysely, sql, SqliteDialect} from 'kysely';
+import {Kysely, SqliteDialect} from 'kysely';
+import {forgetErased, rebuildNightlyAfterErasure} from './sqliteErasure.js';
 
 const MAX_STATEMENTS = 500;
 const WAL_TRIES = 100;
@@ -27,7 +28,7 @@ async function switchToWal(sqlite, triesLeft) {
 }
 
 // Kysely would prepare every query afresh.
-function reusingStatements(sqlite) {
+function reusingStatements(sqlite, onClose) {
   const statements = new Map();
   return {
     prepare(text) {
@@ -42,7 +43,10 @@ function reusingStatements(sqlite) {
     get inTransaction() {
       return sqlite.inTransaction;
     },
-    close: () => sqlite.close(),
+    close() {
+      onClose();
+      sqlite.close();
+    },
   };
 }
 
@@ -52,11 +56,8 @@ export async function connect(file) {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
-  const db = new Kysely({
-    dialect: new SqliteDialect({database: reusingStatements(sqlite)}),
-  });
-  return Object.assign(db, {
-    // secure_delete zeroes erased text, but the log holds older copies of its pages.
-    forgetErased: () => sql`pragma wal_checkpoint(truncate)`.execute(db),
-  });
+  const database = reusingStatements(sqlite, () => stopRebuilding());
+  const db = new Kysely({dialect: new SqliteDialect({database})});
+  const stopRebuilding = rebuildNightlyAfterErasure(db);
+  return Object.assign(db, {forgetErased: () => forgetErased(db)});
 }
