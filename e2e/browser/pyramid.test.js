@@ -67,7 +67,7 @@ for (const options of [{language: 'en'}, ARABIC]) {
       );
 
       const {y} = await probe.pyramid.boundingBox();
-      await probe.drag({from: 0.5, y: -120});
+      await probe.dragUp(120);
       assert.ok((await probe.pyramid.boundingBox()).y < y - 60);
       assert.equal(await frontCornerX(probe), turned);
     },

@@ -27,13 +27,15 @@ function Haze({x, y, rx, ry, color, opacity}) {
   );
 }
 
-export function GroundShadow({fit: {x, y, scale}}) {
+/** It spreads as far as the box allows; only the screen's own edge may cut it. */
+export function GroundShadow({fit: {x, y, scale}, width, height}) {
+  const centreY = y + 0.075 * scale;
   return (
     <Haze
       x={x}
-      y={y + 0.075 * scale}
-      rx={0.76 * scale}
-      ry={0.2 * scale}
+      y={centreY}
+      rx={Math.min(0.76 * scale, Math.max(x, width - x))}
+      ry={Math.min(0.2 * scale, height - centreY)}
       color={GROUND_SHADOW}
       opacity={0.62}
     />
@@ -41,9 +43,14 @@ export function GroundShadow({fit: {x, y, scale}}) {
 }
 
 /** The glow and the shadow, in an Svg of their own so that a turn never repaints them. */
-export const Backdrop = memo(function Backdrop({width, stage, character}) {
-  const {height} = stage;
-  const fit = {...stage.fit, x: stage.canvasX + stage.fit.x};
+export const Backdrop = memo(function Backdrop({
+  width,
+  height,
+  canvasFit,
+  canvasX,
+  character,
+}) {
+  const fit = {...canvasFit, x: canvasX + canvasFit.x};
   const y = fit.y - 0.42 * fit.scale;
   const place = {width, height, style: StyleSheet.absoluteFill};
   return (
@@ -61,7 +68,7 @@ export const Backdrop = memo(function Backdrop({width, stage, character}) {
         </Svg>
       </Animated.View>
       <Svg {...place}>
-        <GroundShadow fit={fit} />
+        <GroundShadow {...{fit, width, height}} />
       </Svg>
     </>
   );

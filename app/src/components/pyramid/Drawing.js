@@ -41,7 +41,7 @@ export const Drawing = memo(function Drawing({
   const frame = useDerivedValue(() => {
     const next = frameOf(pose.value, fit, contents.value);
     Object.entries(presence ? presence.value : {}).forEach(([key, share]) => {
-      next.opacities[key] = mix(FADED_BAND, 1, Math.sqrt(share));
+      next.opacities[key] = mix(FADED_BAND, 1, share);
     });
     return next;
   });

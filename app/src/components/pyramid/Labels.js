@@ -15,22 +15,31 @@ const INK = {note: 'ink', invitation: 'teal', more: 'muted'};
 
 function useFading(presence, key, faded) {
   return useAnimatedStyle(() => ({
-    opacity: mix(faded, 1, Math.sqrt(presence?.value[key] ?? 1)),
+    opacity: mix(faded, 1, presence?.value[key] ?? 1),
   }));
 }
 
-function Label({row: {key, kind, note, text, y, height}, contents, presence}) {
+const Label = memo(function Label({
+  name,
+  kind,
+  note,
+  text,
+  y,
+  height,
+  contents,
+  presence,
+}) {
   const place = useAnimatedStyle(() => {
-    const moving = contents.value.rows.find(row => row.key === key);
+    const moving = contents.value.rows.find(row => row.key === name);
     const top = (moving ? moving.y : y) - height / 2;
     return {transform: [{translateY: Math.round(top)}]};
   });
-  const markFading = useFading(presence, key, FADED_MARK);
-  const textFading = useFading(presence, key, FADED_TEXT);
+  const markFading = useFading(presence, name, FADED_MARK);
+  const textFading = useFading(presence, name, FADED_TEXT);
   return (
     <Animated.View
-      testID={`label-${key}`}
-      style={[styles.row, {height}, place]}>
+      testID={`label-${name}`}
+      style={[styles.row, kind === 'more' && styles.more, {height}, place]}>
       <Animated.View style={[styles.mark, markFading]}>
         {note ? <NoteMark note={note} size={MARK_SIZE} /> : null}
         {kind === 'invitation' ? (
@@ -48,14 +57,14 @@ function Label({row: {key, kind, note, text, y, height}, contents, presence}) {
       </Animated.View>
     </Animated.View>
   );
-}
+});
 
 /** React Native text, since Android's SVG text leaves Arabic unjoined and reversed. */
 export const Labels = memo(function Labels({rows, contents, presence}) {
   return (
     <View style={styles.column}>
-      {rows.map(row => (
-        <Label key={row.key} {...{row, contents, presence}} />
+      {rows.map(({key, ...row}) => (
+        <Label key={key} name={key} {...row} {...{contents, presence}} />
       ))}
     </View>
   );
@@ -72,6 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: MARK_GAP,
   },
+  more: {top: -2, alignItems: 'flex-start'},
   mark: {width: MARK_SIZE},
   words: {flex: 1},
 });

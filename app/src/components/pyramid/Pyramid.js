@@ -1,6 +1,6 @@
 import {LAYERS} from '@fragrance-shop/rules';
 import {memo, useMemo, useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useLocale} from '../../i18n/useLocale';
 import {useAppWidth} from '../useAppWidth';
@@ -10,37 +10,12 @@ import {describeLayers} from './describe';
 import {Drawing} from './Drawing';
 import {hitAt} from './hitTest';
 import {Labels} from './Labels';
-import {stageFor} from './stage';
 import {usePour} from './usePour';
+import {useStage} from './useStage';
 import {useTurn} from './useTurn';
 
 const HEIGHT_PER_WIDTH = 0.72;
 const TALLEST = 300;
-
-function useStage({layers, bands, width, height, footHeight, labels}) {
-  const {t, nameOf, isRtl} = useLocale();
-  const {fontScale} = useWindowDimensions();
-  return useMemo(() => {
-    const words = labels && {
-      name: nameOf,
-      more: count => t('pyramid.more', {count}),
-      invitation: layer => labels === 'inviting' && t(`pyramid.add.${layer}`),
-    };
-    const box = {width, height, footHeight, fontScale, isRtl};
-    return stageFor(box, {layers, bands, words});
-  }, [
-    layers,
-    bands,
-    width,
-    height,
-    footHeight,
-    labels,
-    fontScale,
-    isRtl,
-    nameOf,
-    t,
-  ]);
-}
 
 /**
  * A scent as a glass pyramid that turns under the finger; docs/pyramid.md lists
@@ -105,7 +80,13 @@ export const Pyramid = memo(function Pyramid({
         collapsable={false}
         onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
         style={styles.stage}>
-        <Backdrop width={width} stage={stage} character={character} />
+        <Backdrop
+          width={width}
+          height={stage.height}
+          canvasFit={stage.fit}
+          canvasX={stage.canvasX}
+          character={character}
+        />
         <View style={styles.untouched}>
           <Drawing
             {...canvas}

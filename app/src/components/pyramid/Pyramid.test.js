@@ -86,6 +86,20 @@ test('it coasts after a flick, then does no more work', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
+test('a tap on a band reports its note and its layer', async () => {
+  const handlers = {onNotePress: jest.fn(), onLayerPress: jest.fn()};
+  renderIn('en', <Pyramid layers={LAYERS} {...handlers} />);
+  await wait(100);
+  const [x, y] = drawn('base:oud')
+    .d.match(/[\d.]+/g)
+    .map(Number);
+  const inside = {x: x + 50, y: y - 15};
+  fireGestureHandler(getByGestureTestId('pyramid-tap'), [inside, inside]);
+  await wait(0);
+  expect(handlers.onNotePress.mock.calls).toEqual([[LAYERS.base[0]]]);
+  expect(handlers.onLayerPress.mock.calls).toEqual([['base']]);
+});
+
 test('going off screen stops it at once', async () => {
   renderIn('en', <Pyramid layers={LAYERS} isFinished />);
   await wait(500);

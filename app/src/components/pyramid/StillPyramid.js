@@ -25,7 +25,7 @@ export const StillPyramid = memo(function StillPyramid({layers, size, family}) {
   return (
     <View aria-hidden testID="still-pyramid">
       <Svg width={size} height={size}>
-        <GroundShadow fit={fit} />
+        <GroundShadow fit={fit} width={size} height={size} />
         <Glass fit={fit} bands={bands} family={family} shape={shape} />
       </Svg>
     </View>

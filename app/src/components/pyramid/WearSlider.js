@@ -20,14 +20,16 @@ import {hourTicks, momentText, stageTicks} from './wearWords';
 const NOMINAL_HOURS = 8;
 const STEPS = 100;
 const TICK_WIDTH = 72;
+const TWO_LINES = 44;
 
+// The cube root keeps a faint note's colour recognisable.
 function presenceByBand(layers, hours, elapsedHours) {
   const presence = presenceAt(layers, hours, elapsedHours);
   return Object.fromEntries(
     LAYERS.flatMap(layer =>
       layers[layer].map((note, at) => [
         bandKey(layer, note),
-        presence[layer][at],
+        Math.cbrt(presence[layer][at]),
       ]),
     ),
   );
@@ -69,7 +71,7 @@ export function WearSlider({layers, hours, presence}) {
   const {t} = useLocale();
   const {noteList} = useScentSentences();
   const [step, setStep] = useState(hours ? 0 : null);
-  const [captionHeight, setCaptionHeight] = useState(0);
+  const [captionHeight, setCaptionHeight] = useState(TWO_LINES);
   const span = hours ?? NOMINAL_HOURS;
   const elapsed = elapsedAt((step ?? 0) / STEPS, span);
   const isWhole = step === null;
@@ -115,13 +117,11 @@ export function WearSlider({layers, hours, presence}) {
 
 const styles = StyleSheet.create({
   wear: {paddingHorizontal: space.gutter},
-  caption: {justifyContent: 'flex-end', marginBottom: -space.xs},
+  caption: {justifyContent: 'flex-end'},
   ticks: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    marginTop: -space.sm,
     marginBottom: space.xs,
-    pointerEvents: 'none',
   },
   tick: {position: 'absolute', width: TICK_WIDTH, marginStart: -TICK_WIDTH / 2},
 });

@@ -6,6 +6,7 @@ import {TIERS, solidOf} from './geometry/solid';
 // Wider than the average letter of either font, so a guess errs toward wrapping.
 const LETTER_WIDTH_EM = 0.56;
 const ROW_PADDING = 4;
+const TIER_GAP = 3;
 
 const heightOf = rows => rows.reduce((sum, row) => sum + row.height, 0);
 
@@ -30,7 +31,7 @@ function lineCount(text, {textWidth, fontSize}) {
 function textRow(row, type) {
   const lines = lineCount(row.text, type);
   const height = Math.max(type.markSize, lines * type.lineHeight) + ROW_PADDING;
-  return {...row, lines, height};
+  return {...row, height};
 }
 
 function tierRows({layers, bands, words, type}, tier, limit) {
@@ -56,8 +57,7 @@ function tierRows({layers, bands, words, type}, tier, limit) {
       key: `${layer}+`,
       tier,
       text: words.more(notes.length - limit),
-      lines: 1,
-      height: type.lineHeight,
+      height: type.lineHeight + TIER_GAP,
     });
   }
   return rows;

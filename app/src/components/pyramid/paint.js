@@ -1,11 +1,13 @@
-import {useId} from 'react';
+import {useId, useMemo} from 'react';
 import {LinearGradient, RadialGradient, Stop} from 'react-native-svg';
 
 /** Gradient ids of one drawing's own: on the web they share the whole page. */
 export function usePaintNames() {
   const prefix = useId();
-  const idOf = name => `${prefix}${name}`.replace(/\W/g, '_');
-  return {idOf, paint: name => `url(#${idOf(name)})`};
+  return useMemo(() => {
+    const idOf = name => `${prefix}${name}`.replace(/\W/g, '_');
+    return {idOf, paint: name => `url(#${idOf(name)})`};
+  }, [prefix]);
 }
 
 /** `place` is a line or, with an `r`, a circle; a stop is `[offset, colour, opacity]`. */

@@ -3,7 +3,7 @@ import {layerSpans, positionOf} from '@fragrance-shop/rules';
 const MINUTES_STEP = 5;
 const TICK_HOURS = [1, 4];
 // The slider's middle: the words at its two ends need the rest.
-const TICK_ROOM = {from: 0.4, to: 0.82, apart: 0.2};
+const TICK_ROOM = {from: 0.345, to: 0.82, apart: 0.2};
 
 /** "After 2 hours:", rounded as someone would say it. */
 export function momentText(elapsedHours, t) {

@@ -9,6 +9,8 @@ import {useKeyboardState} from 'react-native-keyboard-controller';
 import {journey} from '#journey';
 import {composeScent, tapOption} from '../../../../e2e/support/createSteps';
 
+const ON_THE_HEART = {x: 130, y: 150};
+
 journey(
   'a note that lands ticks, and one that drains does not',
   async ({phone}) => {
@@ -39,7 +41,10 @@ journey(
     await phone.open('/create');
     await phone.see('Add heart notes');
     act(() =>
-      fireGestureHandler(getByGestureTestId('pyramid-tap'), [{x: 180, y: 150}]),
+      fireGestureHandler(getByGestureTestId('pyramid-tap'), [
+        ON_THE_HEART,
+        ON_THE_HEART,
+      ]),
     );
     await phone.see('Choose a character and a family first, then its notes.');
   },
