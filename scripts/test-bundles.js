@@ -49,6 +49,14 @@ function hermesc(...args) {
     : run(compiler, ...args);
 }
 
+const validatorChecksInUse = ['app/src', 'rules/src']
+  .flatMap(folder =>
+    readdirSync(inRepository(folder), {recursive: true})
+      .filter(file => file.endsWith('.js'))
+      .map(file => readFileSync(inRepository(folder, file), 'utf8')),
+  )
+  .flatMap(source => source.match(/(?<=\bvalidator\.)\w+(?=\()/g) ?? []);
+
 for (const platform of ['android', 'ios']) {
   test(`the ${platform} release bundle compiles to bytecode within budget`, t => {
     const bundle = join(scratch, `${platform}.js`);
@@ -64,6 +72,13 @@ for (const platform of ['android', 'ios']) {
       `--bundle-output=${bundle}`,
       `--assets-dest=${join(scratch, platform)}`,
     );
+    const code = readFileSync(bundle, 'utf8');
+    for (const check of validatorChecksInUse) {
+      assert.ok(
+        code.includes(`function ${check}(`),
+        `metro.config.js leaves out validator.${check}`,
+      );
+    }
     hermesc(
       '-w',
       '-O',
