@@ -57,6 +57,22 @@ journey('the last staff account cannot be deleted', async ({phone, shop}) => {
   await phone.see('The last staff account cannot be deleted.');
 });
 
+journey(
+  'a deletion whose reply is lost still clears the phone',
+  async ({phone, shop}) => {
+    await openSignedIn(phone, await shop.signUp(), '/product/nile-dusk');
+    await phone.tap(/^Add to cart/);
+    await phone.open('/account/delete');
+    await shop.switches({path: '/me', method: 'DELETE', dropReply: true});
+    await phone.tap('Delete my account');
+    await phone.tap('Yes, delete it');
+    await phone.seeControl('Create an account');
+    await phone.open('/account');
+    await phone.seeControl('Cart');
+    await phone.notSee(/^Please sign in again/);
+  },
+);
+
 journey('an address is added, changed and removed', async ({phone, shop}) => {
   const mona = await shop.signUp();
   await openSignedIn(phone, mona, '/account/addresses');

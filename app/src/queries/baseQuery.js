@@ -1,6 +1,6 @@
 import axios from 'axios';
 import {serverAddress} from '../services/serverAddress';
-import {selectToken, tokenExpired} from '../store/account';
+import {selectToken, tokenRefused} from '../store/account';
 import {offlineChanged, selectOffline} from '../store/connection';
 
 const TIMEOUT_MS = 15_000;
@@ -50,7 +50,7 @@ export async function baseQuery(request, {getState, dispatch}, {saved} = {}) {
     return {error: {code: 'unauthenticated', status: 401}};
   }
   if (status === 401 && token) {
-    dispatch(tokenExpired());
+    dispatch(tokenRefused());
   }
   if (status >= 400) {
     const refusal = status < 500 && data?.code ? data : {code: 'other'};

@@ -17,6 +17,10 @@ export const accountSlice = createSlice({
         account.user = user;
       }
     },
+    /** True while a request to delete the account has had no answer. */
+    deletionPending(account, {payload: isPending}) {
+      account.isDeleting = isPending;
+    },
     tokenExpired: ({ownerId}) => ({...initialState, ownerId}),
     /** Every slice that holds something private resets on this action. */
     signedOut: () => initialState,
@@ -28,7 +32,16 @@ export const accountSlice = createSlice({
   },
 });
 
-export const {signedIn, profileLoaded, tokenExpired, signedOut} =
-  accountSlice.actions;
+export const {
+  signedIn,
+  profileLoaded,
+  deletionPending,
+  tokenExpired,
+  signedOut,
+} = accountSlice.actions;
+/** After a deletion whose reply was lost, a refused token means that it went through. */
+export const tokenRefused = () => (dispatch, getState) =>
+  dispatch(getState().account.isDeleting ? signedOut() : tokenExpired());
+
 export const {selectUser, selectToken, selectHasExpired} =
   accountSlice.selectors;

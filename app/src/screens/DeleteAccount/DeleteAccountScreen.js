@@ -11,6 +11,7 @@ import {showToast} from '../../components/Toast';
 import {useLocale} from '../../i18n/useLocale';
 import {deleteAccount} from '../../queries/account';
 import {openTab} from '../../services/navigator';
+import {deletionPending} from '../../store/account';
 import {endSession} from '../../store/session';
 
 const GOES = ['details', 'saved', 'running'];
@@ -23,7 +24,11 @@ export function DeleteAccountScreen() {
   const [asking, setAsking] = useState(false);
 
   async function confirm() {
+    dispatch(deletionPending(true));
     const reply = await send();
+    if (reply.error?.status < 500) {
+      dispatch(deletionPending(false));
+    }
     if (!reply.error) {
       openTab('Account');
       dispatch(endSession());
