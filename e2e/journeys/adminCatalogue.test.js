@@ -10,7 +10,7 @@ journey(
     await phone.see('No products here');
     await phone.tap('Add a product');
     await phone.tap('Save');
-    await phone.see('Not saved. Check the fields marked in red.');
+    await phone.see('Check the fields marked in red.');
     await phone.see('Choose 1–24 notes for this layer.');
 
     await describeProduct(phone, 'Desert Road');

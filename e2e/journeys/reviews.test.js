@@ -112,7 +112,7 @@ journey(
     await phone.see('Not for me, says buyer 9');
     await phone.see('Anonymous');
     await phone.see('Mona');
-    await phone.tap('3.0 out of 5, 21 reviews');
+    await phone.tap('Rated 3.0, 21 reviews');
     await phone.see('Not for me, says buyer 1');
     await phone.notSee(oldest);
     await phone.tap('Show more');

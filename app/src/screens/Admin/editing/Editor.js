@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useLocale} from '../../../i18n/useLocale';
 import {DiscardGuard} from '../../../components/form/DiscardGuard';
-import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {showToast} from '../../../components/Toast';
 import {OnlineSubmit} from '../../../features/OnlineSubmit';
@@ -10,7 +9,7 @@ import {OnlineSubmit} from '../../../features/OnlineSubmit';
 export function Editor({form, save, waitFor, children}) {
   const {t} = useLocale();
   const navigation = useNavigation();
-  const {isDirty, errors} = form.formState;
+  const {isDirty} = form.formState;
   const submit = form.submit(async values => {
     await save(values).unwrap();
     showToast(t('common.saved'));
@@ -19,16 +18,11 @@ export function Editor({form, save, waitFor, children}) {
   return (
     <Screen
       footer={
-        <>
-          {Object.keys(errors).some(name => name !== 'root') ? (
-            <Notice tone="error" text={t('admin.checkFields')} />
-          ) : null}
-          <OnlineSubmit
-            form={form}
-            title={t('common.save')}
-            onPress={waitFor ? () => showToast(waitFor) : submit}
-          />
-        </>
+        <OnlineSubmit
+          form={form}
+          title={t('common.save')}
+          onPress={waitFor ? () => showToast(waitFor) : submit}
+        />
       }>
       {children}
       <DiscardGuard when={isDirty ? !form.busy : false} />
