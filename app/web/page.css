@@ -38,4 +38,6 @@ body {
 }
 #root {
   display: flex;
+  /* A toast waits below the screen, where it must not make the page scrollable. */
+  overflow: clip;
 }

@@ -31,6 +31,18 @@ function countOpenTransactions() {
   };
 }
 
+/** A toast's action is pressed once it has slid in; on a busy machine Playwright takes it for still too soon. */
+async function awaitToast(control) {
+  const toast = control.closest('[data-testid=toastAnimatedContainer]');
+  while (
+    toast &&
+    control.isConnected &&
+    getComputedStyle(toast).opacity !== '1'
+  ) {
+    await new Promise(requestAnimationFrame);
+  }
+}
+
 /** The journeys' phone, in Chromium. app/src/testing/jestPhone.js is its twin. */
 export async function chromiumPhone(browser, shop, options = {}) {
   const {
@@ -98,7 +110,10 @@ export async function chromiumPhone(browser, shop, options = {}) {
       await page.goto(`${shop.url}/app${path}`);
       await page.getByRole('button').first().waitFor();
     },
-    tap: (name, which) => control(name, which).click(),
+    async tap(name, which) {
+      await control(name, which).evaluate(awaitToast);
+      await control(name, which).click();
+    },
     doubleTap: name => control(name).dblclick(),
     type: (label, words) => field(label).fill(words),
     pressEnter: label => field(label).press('Enter'),

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {Button, LinkButton} from '../../components/Button';
-import {FormFailure} from '../../components/form/FormField';
+import {CheckFieldsHint, FormFailure} from '../../components/form/FormField';
 import {Notice} from '../../components/Notice';
-import {Text} from '../../components/Text';
 import {useLocale} from '../../i18n/useLocale';
 import {selectOffline} from '../../store/connection';
 import {usePlaceOrder} from './usePlaceOrder';
@@ -29,7 +28,6 @@ export function PlaceOrderBar({form, cart}) {
   const {place, needsAccepting, accept} = usePlaceOrder(form, cart);
   const {obstacle, delivery} = cart;
   const total = money(cart.totals.total);
-  const {root, ...fieldErrors} = form.formState.errors;
 
   function whyNot() {
     if (offline) {
@@ -56,11 +54,7 @@ export function PlaceOrderBar({form, cart}) {
   return (
     <>
       {reason ?? <FormFailure form={form} />}
-      {!delivery.savedAddress && Object.keys(fieldErrors).length > 0 ? (
-        <Text variant="small" color="burgundy" center>
-          {t('checkout.checkAddress')}
-        </Text>
-      ) : null}
+      {delivery.savedAddress ? null : <CheckFieldsHint form={form} />}
       <Button
         title={t('checkout.placeOrder', {total})}
         disabled={Boolean(reason) || delivery.isLoading}
