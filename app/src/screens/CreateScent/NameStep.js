@@ -65,7 +65,7 @@ export function NameStep({draft, update, layers, presence, ordering}) {
 }
 
 const styles = StyleSheet.create({
-  wear: {paddingVertical: space.sm, backgroundColor: colors.band},
+  wear: {paddingBottom: space.sm, backgroundColor: colors.band},
   form: {gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.md},
   estimate: {gap: space.xs},
 });

@@ -1,5 +1,5 @@
 // The solid is 1 high and stands on y = 0; x runs right and z toward the viewer.
-export const RADIUS = 0.59;
+const RADIUS = 0.59;
 export const REST_POSE = {angle: 0.42, pitch: 0, lean: 0};
 
 const LOOK_AT_Y = 0.4;

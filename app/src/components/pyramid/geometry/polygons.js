@@ -14,7 +14,7 @@ export function between(from, to, share) {
 }
 
 /** A point as path data. Tenths keep the strings, parsed on every frame, short. */
-export function pathPoint(point) {
+function pathPoint(point) {
   'worklet';
   return `${Math.round(point.x * 10) / 10} ${Math.round(point.y * 10) / 10}`;
 }
