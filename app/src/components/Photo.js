@@ -1,15 +1,32 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {serverAddress} from '../services/serverAddress';
 import {colors} from '../theme';
 import {CachedImage} from './CachedImage';
 import {Icon} from './Icon';
 
+const FIRST_RETRY_MS = 4000;
+
 const photoUri = (photoKey, size) =>
   `${serverAddress()}/media/${encodeURIComponent(photoKey)}?size=${size}`;
 
 function Layer({uri}) {
   const [failed, setFailed] = useState(false);
+  const [retries, setRetries] = useState(0);
+  // Tab screens stay mounted, so a photo that failed offline must try again by itself.
+  useEffect(() => {
+    if (!failed) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => {
+        setRetries(retries + 1);
+        setFailed(false);
+      },
+      FIRST_RETRY_MS * 2 ** retries,
+    );
+    return () => clearTimeout(timer);
+  }, [failed, retries]);
   return failed ? null : (
     <CachedImage
       uri={uri}

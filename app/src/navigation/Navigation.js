@@ -44,13 +44,13 @@ export function Navigation() {
           component={Tabs}
           options={{headerShown: false}}
         />
-        {ROUTES.map(({name, screen, access, hideCart, titleKey}) => (
+        {ROUTES.map(({name, screen, access, titleKey, path, ...header}) => (
           <Stack.Screen
             key={name}
             name={name}
             getComponent={screen}
             layout={access ? gateFor(access) : undefined}
-            options={{title: t(titleKey ?? `common.screen.${name}`), hideCart}}
+            options={{title: t(titleKey ?? `common.screen.${name}`), ...header}}
           />
         ))}
       </Stack.Navigator>

@@ -50,7 +50,12 @@ export const TABS = [
 
 /** Screens pushed over the tabs. `access` names the least role that may see one. */
 export const ROUTES = [
-  {name: 'Product', path: 'product/:id', screen: () => ProductScreen},
+  {
+    name: 'Product',
+    path: 'product/:id',
+    screen: () => ProductScreen,
+    headerTitle: '',
+  },
   {
     name: 'WriteReview',
     path: 'product/:id/review',

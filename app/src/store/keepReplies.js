@@ -4,10 +4,12 @@ import {createWriter, readAllSaved, writeSaved} from './saved';
 
 const PREFIX = 'reply/';
 
+export const readReplies = () => readAllSaved(PREFIX);
+
 /** Restores the saved replies behind the first screen, then stores each one as it changes. */
-export async function keepReplies(store, onWriteFailed) {
+export async function keepReplies(store, reading, onWriteFailed) {
   const userId = selectUser(store.getState())?.id;
-  let previous = await readAllSaved(PREFIX);
+  let previous = await reading;
   const sameUser = userId && userId === selectUser(store.getState())?.id;
   const usable = Object.entries(previous)
     .filter(([, {scope}]) => scope === 'public' || sameUser)

@@ -7,7 +7,7 @@ import {checkoutSlice} from './checkout';
 import {connectionSlice} from './connection';
 import {draftSlice} from './draft';
 import {favouritesSlice} from './favourites';
-import {keepReplies} from './keepReplies';
+import {keepReplies, readReplies} from './keepReplies';
 import {orderWatchSlice} from './orderWatch';
 import {preferencesSlice} from './preferences';
 import {repliesSlice} from './replies';
@@ -60,7 +60,8 @@ async function readState() {
  * which resolves once that slice is on the phone and rejects if it could not be stored.
  */
 export async function openStore() {
-  const preloadedState = await readState();
+  const [stateReading, replyReading] = [readState(), readReplies()];
+  const preloadedState = await stateReading;
   const writers = {account: createWriter(writeAccount, preloadedState.account)};
   for (const {name} of SAVED_SLICES) {
     const write = value => writeSaved(name, value);
@@ -94,6 +95,6 @@ export async function openStore() {
       .forEach(name => saveNow(name).catch(carryOn));
     previous = state;
   });
-  keepReplies(store, carryOn);
+  keepReplies(store, replyReading, carryOn);
   return store;
 }

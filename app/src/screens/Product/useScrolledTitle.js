@@ -10,7 +10,12 @@ export function useScrolledTitle(product, photoHeight) {
   const title = useLocale().nameOf(product);
   const [isScrolled, setScrolled] = useState(false);
   useLayoutEffect(() => {
-    navigation.setOptions({title, headerTitle: isScrolled ? title : ''});
+    // Setting options redraws the whole stack, so the first draw goes without it.
+    if (!isScrolled) {
+      return undefined;
+    }
+    navigation.setOptions({headerTitle: title});
+    return () => navigation.setOptions({headerTitle: ''});
   }, [navigation, title, isScrolled]);
   return ({nativeEvent}) =>
     setScrolled(nativeEvent.contentOffset.y > photoHeight + NAME_BELOW_PHOTO);
