@@ -3,7 +3,7 @@ import {useDispatch} from 'react-redux';
 import {showToast} from '../../components/Toast';
 import {useLocale} from '../../i18n/useLocale';
 import {saveAddress} from '../../queries/addresses';
-import {appNavigator} from '../../services/navigator';
+import {appNavigator, currentScreen} from '../../services/navigator';
 import {sendPendingOrder} from './submitOrder';
 
 function showConfirmation({id}) {
@@ -22,8 +22,7 @@ export function useSendOrder() {
   return useCallback(async () => {
     const {order, pending, refusal, notStored} =
       await dispatch(sendPendingOrder());
-    const screen =
-      appNavigator.isReady() && appNavigator.getCurrentRoute().name;
+    const screen = await currentScreen();
     if (notStored) {
       showToast(t('checkout.notStored'));
     }
