@@ -12,7 +12,7 @@ function matchesLockfile() {
     .every(([path, wanted]) =>
       path in installed
         ? installed[path].version === wanted.version
-        : wanted.optional || wanted.devOptional || wanted.extraneous,
+        : wanted.optional || wanted.devOptional,
     );
 }
 
