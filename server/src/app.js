@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import {LIMITS} from '@fragrance-shop/rules';
 import Fastify, {LogController} from 'fastify';
+import helmet from 'helmet';
 import {accountRoutes} from './accounts/routes.js';
 import {addressRoutes} from './addresses/routes.js';
 import {catalogueRoutes} from './catalogue/routes.js';
@@ -40,7 +40,8 @@ const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 // One entity fits in a few packets, and compressing it would cost more than it saves.
 const COMPRESS_FROM_BYTES = 4096;
 
-const SECURITY_HEADERS = {
+// Built once: Fastify's plugin for helmet parses the policy again at every request.
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
       // The web preview reads a picked photo as a data or blob address, and is served over plain HTTP on loopback.
@@ -49,7 +50,7 @@ const SECURITY_HEADERS = {
       upgradeInsecureRequests: null,
     },
   },
-};
+});
 
 async function api(app, {shop}) {
   requireSignIn(app, shop);
@@ -82,7 +83,9 @@ export async function buildApp({db, clock, settings = {}}) {
   });
   logEachReply(app);
   readRequestsStrictly(app);
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     globalDecompression: false,
