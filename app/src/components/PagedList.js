@@ -1,4 +1,4 @@
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import {useLocale} from '../i18n/useLocale';
 import {space} from '../theme';
 import {LinkButton} from './Button';
@@ -42,6 +42,8 @@ export function PagedList({
       onRefresh={read.retry}
       refreshing={false}
       keyboardShouldPersistTaps="handled"
+      // The list does not shrink for the keyboard, which would hide its last rows.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[
         styles.content,
         {gap, paddingBottom: space.gutter + inset},

@@ -1,5 +1,6 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {
+  Keyboard,
   Modal,
   Pressable,
   StyleSheet,
@@ -43,6 +44,8 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // While a field holds the keyboard, the sheet's ScrollView would swallow the first tap.
+      onShow={Keyboard.dismiss}
       onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Pressable

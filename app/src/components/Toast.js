@@ -1,4 +1,5 @@
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {colors, radii, space} from '../theme';
@@ -21,8 +22,10 @@ export function showToast(message, action) {
 }
 
 function PlainToast({text1, isVisible, hide, props: {action}}) {
+  // The library avoids only iOS's keyboard, and edge to edge Android's covers the window too.
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   return isVisible ? (
-    <View style={styles.toast}>
+    <View style={[styles.toast, {marginBottom: keyboardHeight}]}>
       <Text role="status" color="onDark" style={styles.message}>
         {text1}
       </Text>
@@ -50,6 +53,7 @@ export function ToastHost() {
     <Toast
       config={config}
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={bottom + ABOVE_ACTION_BAR}
     />
   );

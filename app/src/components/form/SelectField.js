@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../i18n/useLocale';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
@@ -26,10 +26,7 @@ export function SelectField({
       <Touchable
         label={`${label}: ${shown}`}
         disabled={disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
         style={[boxStyles.box, frame.error && boxStyles.refused]}>
         <Text
           variant="large"
