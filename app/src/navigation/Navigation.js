@@ -20,7 +20,11 @@ const theme = {
   },
 };
 
-const renderHeader = props => <Header {...props} />;
+const screenOptions = {
+  header: props => <Header {...props} />,
+  // iOS 26 swipes back from anywhere, which would compete with the pyramid and the sliders.
+  fullScreenGestureEnabled: false,
+};
 
 const gateFor =
   access =>
@@ -38,7 +42,7 @@ export function Navigation() {
       linking={linking}
       theme={theme}
       direction={direction}>
-      <Stack.Navigator screenOptions={{header: renderHeader}}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen
           name="Tabs"
           component={Tabs}
