@@ -1,15 +1,15 @@
 /** The Arabic for each code in the rules' REFUSALS. */
 export const refusals = {
   // Any request
-  invalid_request: 'لم نفهم هذا الطلب.',
-  request_too_large: 'حجم الطلب أكبر من المسموح.',
+  invalid_request: 'لم نفهم البيانات المرسلة.',
+  request_too_large: 'حجم البيانات أكبر من المسموح.',
   not_json: 'أرسل الطلب بصيغة JSON.',
   cursor_invalid: 'هذه الصفحة لم تعد متاحة. حدّث القائمة.',
-  unauthenticated: 'سجّل الدخول للمتابعة.',
+  unauthenticated: 'سجّل دخولك لتكمل.',
   forbidden: 'هذه الخطوة لفريق المتجر فقط.',
   not_found: 'لم نجد ما تبحث عنه.',
-  too_many_requests: 'طلبات كثيرة. انتظر دقيقة ثم حاول مرة أخرى.',
-  server_error: 'حدث خطأ عندنا. حاول مرة أخرى.',
+  too_many_requests: 'محاولات كثيرة في وقت قصير. انتظر دقيقة ثم حاول مرة أخرى.',
+  server_error: 'حدثت مشكلة عندنا. حاول مرة أخرى.',
 
   // Any field
   required: 'من فضلك املأ هذه الخانة.',
@@ -24,21 +24,21 @@ export const refusals = {
 
   // Accounts
   phone_invalid: 'اكتب رقم موبايل مصري، مثل 01001234567.',
-  email_invalid: 'اكتب بريدًا إلكترونيًا صحيحًا، مثل mona@example.com.',
-  contact_required: 'اكتب بريدك الإلكتروني أو رقم موبايلك.',
-  email_taken: 'هذا البريد له حساب بالفعل. سجّل الدخول به.',
-  phone_taken: 'هذا الرقم له حساب بالفعل. سجّل الدخول به.',
+  email_invalid: 'اكتب إيميلًا صحيحًا، مثل mona@example.com.',
+  contact_required: 'اكتب إيميلك أو رقم موبايلك.',
+  email_taken: 'هذا الإيميل له حساب بالفعل. سجّل دخولك به.',
+  phone_taken: 'هذا الرقم له حساب بالفعل. سجّل دخولك به.',
   password_too_short: 'استخدم 8 أحرف على الأقل.',
   password_too_long: 'الحد الأقصى 128 حرفًا.',
-  wrong_credentials: 'كلمة المرور لا تطابق هذا البريد أو الرقم.',
-  wrong_password: 'هذه ليست كلمة مرورك الحالية.',
+  wrong_credentials: 'كلمة السر لا تطابق هذا الإيميل أو الرقم.',
+  wrong_password: 'هذه ليست كلمة السر الحالية.',
   too_many_attempts: 'محاولات خاطئة كثيرة. حاول مرة أخرى بعد 15 دقيقة.',
   code_invalid:
     'الكود من 8 حروف إنجليزية وأرقام، وليس فيه 0 أو O أو 1 أو I أو L.',
   reset_code_wrong:
     'الكود غير صحيح أو انتهت صلاحيته. راجعه أو اطلب منا كودًا جديدًا.',
-  account_unknown: 'لا يوجد عميل بهذا البريد أو الرقم.',
-  reset_for_staff: 'كلمات مرور فريق المتجر تُغيَّر من الخادم، وليس بكود.',
+  account_unknown: 'لا يوجد عميل بهذا الإيميل أو الرقم.',
+  reset_for_staff: 'كلمة السر لفريق المتجر تُغيَّر من الخادم، وليس بكود.',
   last_staff: 'لا يمكن حذف آخر حساب في فريق المتجر.',
 
   // Addresses
@@ -47,13 +47,13 @@ export const refusals = {
   address_required: 'اختر عنوان التوصيل.',
   address_in_use:
     'اشتراكك يصل إلى هذا العنوان. غيّر عنوان الاشتراك أو ألغِه أولًا.',
-  too_many_addresses: 'يمكنك حفظ 20 عنوانًا. احذف واحدًا لتضيف غيره.',
+  too_many_addresses: 'يمكنك حفظ 20 عنوانًا. أزل واحدًا لتضيف غيره.',
 
   // Scents, mixes and boxes
   scent_name_length: 'اختر اسمًا من حرفين إلى 30 حرفًا.',
   scent_name_letter: 'يجب أن يحتوي الاسم على حرف واحد على الأقل.',
   layer_needs_notes: 'اختر من نوتة إلى 3 نوتات لكل طبقة.',
-  layer_full: 'الطبقة تتسع لـ 3 نوتات فقط. احذف واحدة أولًا.',
+  layer_full: 'الطبقة تتسع لـ3 نوتات فقط. أزل واحدة أولًا.',
   note_unknown: 'إحدى هذه النوتات ليست عندنا.',
   note_retired: 'إحدى هذه النوتات لم تعد متاحة.',
   note_repeated: 'لا يمكن اختيار النوتة نفسها مرتين.',
@@ -69,7 +69,7 @@ export const refusals = {
   size_unavailable: 'لم يعد متاحًا بهذا الحجم',
   qty_range: 'اختر كمية من 1 إلى 10.',
   cart_empty: 'سلتك فارغة.',
-  too_many_lines: 'الطلب الواحد يتسع لـ 50 صنفًا على الأكثر.',
+  too_many_lines: 'الطلب الواحد يتسع لـ50 صنفًا على الأكثر.',
   points_step: 'استخدم النقاط بالمئات، مثل 100 أو 500.',
   total_changed: 'تغيّر الإجمالي. راجع الإجمالي الجديد قبل تأكيد الطلب.',
   idempotency_key_required:
@@ -77,7 +77,7 @@ export const refusals = {
   idempotency_key_reused: 'سبق تسجيل طلب مختلف بهذا المفتاح. راجع طلباتك.',
   status_stale: 'تغيّرت الحالة منذ آخر مرة رأيتها.',
   status_not_allowed: 'هذه الخطوة غير ممكنة من الحالة الحالية.',
-  cancel_too_late: 'لم يعد الإلغاء ممكنًا من هنا. تواصل مع خدمة العملاء.',
+  cancel_too_late: 'لم يعد الإلغاء ممكنًا من هنا. تواصل مع الدعم.',
   order_search_invalid: 'اكتب رقم الطلب أو رقم الموبايل كاملًا.',
 
   // Referrals
@@ -93,7 +93,7 @@ export const refusals = {
   review_not_buyer: 'يمكنك تقييم العطر بعد أن تستلم زجاجة كاملة منه.',
   review_exists: 'قيّمت هذا العطر من قبل.',
   occasions_required: 'اختر مناسبة واحدة على الأقل.',
-  consultation_open: 'لديك طلب استشارة مفتوح، وسنتواصل معك.',
+  consultation_open: 'عندك طلب استشارة مفتوح، وسنتواصل معك.',
   families_required: 'اختر عائلة عطرية واحدة على الأقل.',
   delivery_day_range: 'اختر يومًا من 1 إلى 28.',
   subscription_missing: 'لا يوجد اشتراك حالي. ابدأ اشتراكًا جديدًا.',
@@ -110,11 +110,11 @@ export const refusals = {
   sizes_count: 'أضف من حجم واحد إلى 8 أحجام.',
   size_range: 'اكتب حجمًا من 1 إلى 1,000 مل.',
   size_repeated: 'لا يمكن تكرار الحجم نفسه.',
-  price_range: 'اكتب سعرًا من 1 إلى 100,000 جنيه.',
-  fee_range: 'اكتب رسومًا من 0 إلى 10,000 جنيه.',
+  price_range: 'اكتب سعرًا من 1 إلى 100,000 ج.م.',
+  fee_range: 'اكتب رسومًا من 0 إلى 10,000 ج.م.',
   weight_range: 'اختر درجة ثقل من 1 إلى 5.',
   other_names_count: 'الحد الأقصى 20 اسمًا آخر.',
-  catalogue_full: 'المتجر يتسع لـ 2,000 منتج معروض. أوقف منتجًا أولًا.',
+  catalogue_full: 'المتجر يتسع لـ2,000 منتج معروض. أوقف منتجًا أولًا.',
   whatsapp_invalid: 'اكتب رقم موبايل مصري، أو رقمًا آخر مع كود الدولة.',
 
   // Photos

@@ -27,7 +27,13 @@ export function Queue({
           titleOf={each => t(`${statusKey}.${each}`)}
         />
       }
-      empty={<EmptyState icon={icon} title={t('admin.emptyQueue')} />}
+      empty={
+        <EmptyState
+          icon={icon}
+          title={t('admin.emptyQueue')}
+          text={t('admin.emptyQueueText')}
+        />
+      }
       renderItem={renderItem}
     />
   );
