@@ -42,6 +42,7 @@ export const boxStyles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.page,
   },
+  focusedRefused: {boxShadow: `inset 0 0 0 1px ${colors.burgundy}`},
   focused: {
     borderColor: colors.teal,
     boxShadow: `inset 0 0 0 1px ${colors.teal}`,

@@ -47,7 +47,7 @@ export function TextField({
         style={[
           boxStyles.box,
           error && boxStyles.refused,
-          focused && boxStyles.focused,
+          focused && (error ? boxStyles.focusedRefused : boxStyles.focused),
         ]}>
         {icon ? <Icon name={icon} size={20} color="muted" /> : null}
         <TextInput
