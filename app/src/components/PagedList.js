@@ -36,6 +36,7 @@ export function PagedList({
       keyExtractor={item => item.id}
       renderItem={({item}) => renderItem(item)}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={{marginBottom: space.md - gap}}
       ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
       ListFooterComponent={<MorePages read={read} />}
       onEndReached={read.error ? undefined : read.loadMore}

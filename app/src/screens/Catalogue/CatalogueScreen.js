@@ -63,5 +63,5 @@ export function CatalogueScreen({navigation, route: {params}}) {
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  field: {marginHorizontal: space.gutter},
+  field: {marginHorizontal: space.gutter, marginTop: space.xs},
 });
