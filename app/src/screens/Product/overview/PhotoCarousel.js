@@ -11,7 +11,7 @@ import {colors, radii, space} from '../../../theme';
 
 // The header, the overview and the buy bar, which share the first screen.
 const ROOM_FOR_THE_REST = 510;
-const LEAST_HEIGHT_PER_WIDTH = 0.7;
+const LEAST_HEIGHT_PER_WIDTH = 0.75;
 
 export function usePhotoHeight() {
   const width = useAppWidth();
