@@ -51,7 +51,7 @@ journey(
     await openSignedIn(phone, await shop.staff(), '/admin/products');
     await phone.type('Find a product', 'nile d');
     await phone.tap('Nile Dusk, Oriental');
-    await phone.tap('On sale');
+    await phone.tap(/^On sale,/);
     await phone.tap('Save');
     await phone.seeControl('Nile Dusk, Oriental, Switched off');
     assert.deepEqual(await shop.get('/products/nile-dusk'), {
@@ -75,7 +75,7 @@ journey(
     await phone.type('Find a note', 'كركديه');
     await phone.tap(/^Hibiscus/);
     assert.equal(await phone.valueOf('Other names'), 'karkadeh, كركديه');
-    await phone.tap('In use');
+    await phone.tap(/^In use,/);
     await phone.tap('Save');
     await phone.seeControl(/^Hibiscus.*Retired$/);
   },

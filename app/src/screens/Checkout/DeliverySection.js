@@ -29,7 +29,6 @@ function AddressChoices({addresses, savedAddress}) {
           role="radio"
           title={address.recipient}
           subtitle={`${placeText(address, locale)}\n${ltr(address.phone)}`}
-          label={`${address.recipient}, ${placeText(address, locale)}`}
           checked={address === savedAddress}
           onPress={() => dispatch(addressChosen(address.id))}
         />

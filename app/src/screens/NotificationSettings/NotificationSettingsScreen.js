@@ -16,7 +16,6 @@ export function NotificationSettingsScreen() {
         role="switch"
         icon="bell-outline"
         title={t('orders.settings.updates')}
-        label={t('orders.settings.updates')}
         subtitle={t('orders.settings.updatesText')}
         checked={isOn}
         onPress={() => dispatch(preferencesChanged({orderNotices: !isOn}))}

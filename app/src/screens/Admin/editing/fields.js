@@ -20,7 +20,6 @@ export function SwitchField({label, hint, value, onChange, error}) {
       <Row
         role="switch"
         title={label}
-        label={label}
         subtitle={hint}
         checked={value}
         onPress={() => onChange(!value)}
